@@ -1,0 +1,10 @@
+export const MAX_ID_LENGTH = 100;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_PLOT_COUNT = 50_000;
+export const MAX_TRAIT_COUNT = 500;
+export const MAX_CATEGORY_COUNT = 100;
+export const MAX_SUBSAMPLE_COUNT = 100;
+export const MAX_MEDIA_PER_ENTRY = 20;
+export const MAX_BATCH_SIZE = 500;
+export const MAX_MEDIA_BYTES = 20 * 1024 * 1024;

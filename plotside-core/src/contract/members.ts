@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { idSchema, nameSchema } from './primitives.ts';
+
+export const memberSchema = z.object({
+  id: idSchema,
+  displayName: nameSchema,
+  active: z.boolean(),
+});
+export type Member = z.output<typeof memberSchema>;
+
+/** Body of `POST /admin/members`. */
+export const createMemberRequestSchema = z.object({
+  displayName: nameSchema,
+  active: z.boolean().default(true),
+});
+export type CreateMemberRequest = z.output<typeof createMemberRequestSchema>;
+
+/** Body of `PATCH /admin/members/{id}`. */
+export const updateMemberRequestSchema = memberSchema.omit({ id: true }).partial();
+export type UpdateMemberRequest = z.output<typeof updateMemberRequestSchema>;

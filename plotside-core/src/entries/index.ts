@@ -1,0 +1,4 @@
+export * from './decimal.ts';
+export * from './observation.ts';
+export * from './range-flag.ts';
+export * from './revisions.ts';

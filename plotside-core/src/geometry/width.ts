@@ -1,0 +1,61 @@
+import type { Polygon } from '../contract/index.ts';
+import { computePolygonCentre, getExteriorRing } from './polygon.ts';
+import { createLocalProjection, RADIANS_PER_DEGREE, type LocalPoint } from './projection.ts';
+
+export interface PolygonMeasurements {
+  /** The least distance between two parallel lines that enclose the polygon. */
+  minWidthM: number;
+  /** The direction of those lines, clockwise from north, in [0, 180). */
+  longAxisBearingDeg: number;
+}
+
+/** Twice the signed area of the triangle; positive when `point` is left of `start` → `end`. */
+export function computeCrossProduct(start: LocalPoint, end: LocalPoint, point: LocalPoint): number {
+  return (end[0] - start[0]) * (point[1] - start[1]) - (end[1] - start[1]) * (point[0] - start[0]);
+}
+
+/** One half of Andrew's monotone chain, without its last point. */
+function computeHullChain(sortedPoints: readonly LocalPoint[]): LocalPoint[] {
+  const chain: LocalPoint[] = [];
+  for (const point of sortedPoints) {
+    while (chain.length > 1 && computeCrossProduct(chain.at(-2)!, chain.at(-1)!, point) <= 0) {
+      chain.pop();
+    }
+    chain.push(point);
+  }
+  return chain.slice(0, -1);
+}
+
+function computeConvexHull(points: readonly LocalPoint[]): LocalPoint[] {
+  const sortedPoints = [...points].sort((left, right) => left[0] - right[0] || left[1] - right[1]);
+  return [...computeHullChain(sortedPoints), ...computeHullChain(sortedPoints.reverse())];
+}
+
+/** The narrowest enclosing strip always lies along an edge of the convex hull. */
+export function measurePolygon(polygon: Polygon): PolygonMeasurements {
+  const { projectPoint } = createLocalProjection(computePolygonCentre(polygon));
+  const hull = computeConvexHull(getExteriorRing(polygon).map(projectPoint));
+  const getVertex = (index: number): LocalPoint => hull[index % hull.length]!;
+  if (hull.length < 3) return { minWidthM: 0, longAxisBearingDeg: 0 };
+
+  let narrowest: PolygonMeasurements = { minWidthM: Infinity, longAxisBearingDeg: 0 };
+  hull.forEach((start, index) => {
+    const end = getVertex(index + 1);
+    const eastM = end[0] - start[0];
+    const northM = end[1] - start[1];
+    const maxCrossProduct = hull.reduce(
+      (maximum, point) => Math.max(maximum, computeCrossProduct(start, end, point)),
+      0,
+    );
+    const widthM = maxCrossProduct / Math.hypot(eastM, northM);
+    if (widthM < narrowest.minWidthM) {
+      const bearingDeg = Math.atan2(eastM, northM) / RADIANS_PER_DEGREE;
+      narrowest = { minWidthM: widthM, longAxisBearingDeg: (bearingDeg + 360) % 180 };
+    }
+  });
+  return narrowest;
+}
+
+export function computeMinWidthM(polygon: Polygon): number {
+  return measurePolygon(polygon).minWidthM;
+}

@@ -1,0 +1,10 @@
+const INITIAL_RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
+export const MAX_RETRY_DELAY_MS = 600_000;
+
+/** An entry is shown as failed from this many consecutive failures. It is still retried. */
+export const FAILED_STATE_THRESHOLD = 5;
+
+/** The delay before the next attempt, after `failureCount` consecutive failures (from 1). */
+export function getRetryDelayMs(failureCount: number): number {
+  return INITIAL_RETRY_DELAYS_MS[failureCount - 1] ?? MAX_RETRY_DELAY_MS;
+}
