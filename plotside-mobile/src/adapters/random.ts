@@ -1,0 +1,4 @@
+export interface RandomSource {
+  getRandomBytes(byteCount: number): Uint8Array;
+  createUuid(): string;
+}
