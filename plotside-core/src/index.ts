@@ -1,3 +1,4 @@
+export * from './collections.ts';
 export * from './contract/index.ts';
 export * from './entries/index.ts';
 export * from './geometry/index.ts';

@@ -1,4 +1,4 @@
-const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const DECIMAL_PATTERN = /^[+-]?(\d+(\.\d*)?|\.\d+)$/;
 
 /**
  * Parses a number typed with a decimal point or a decimal comma. Returns null for anything else,

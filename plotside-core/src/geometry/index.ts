@@ -1,3 +1,4 @@
+export * from './distance.ts';
 export * from './plot-index.ts';
 export * from './polygon.ts';
 export * from './projection.ts';

@@ -1,4 +1,6 @@
-import type { Bbox, LonLat, Polygon } from '../contract/index.ts';
+import type { Bbox, LonLat, Plot, Polygon } from '../contract/index.ts';
+
+export type GridAxis = 'row' | 'range';
 
 export function getExteriorRing(polygon: Polygon): LonLat[] {
   return polygon.coordinates[0] ?? [];
@@ -19,7 +21,30 @@ export function getBboxCentre([west, south, east, north]: Bbox): LonLat {
   return [(west + east) / 2, (south + north) / 2];
 }
 
-/** The centre of the polygon's bounding box, which is the centroid of any rectangle. */
+export function computePlotsBbox(plots: readonly Pick<Plot, 'polygon'>[]): Bbox {
+  return computeBbox(plots.flatMap((plot) => getExteriorRing(plot.polygon)));
+}
+
+/** The centroid of the exterior ring, which lies inside every convex plot. */
 export function computePolygonCentre(polygon: Polygon): LonLat {
-  return getBboxCentre(computeBbox(getExteriorRing(polygon)));
+  const ring = getExteriorRing(polygon);
+  let doubledArea = 0;
+  let lonMoment = 0;
+  let latMoment = 0;
+  // Offsets from the first vertex avoid cancellation in the products.
+  const origin = ring[0]!;
+  for (let index = 2; index < ring.length - 1; index++) {
+    const start = ring[index - 1]!;
+    const end = ring[index]!;
+    const startLon = start[0] - origin[0];
+    const startLat = start[1] - origin[1];
+    const endLon = end[0] - origin[0];
+    const endLat = end[1] - origin[1];
+    const crossProduct = startLon * endLat - startLat * endLon;
+    doubledArea += crossProduct;
+    lonMoment += (startLon + endLon) * crossProduct;
+    latMoment += (startLat + endLat) * crossProduct;
+  }
+  if (doubledArea === 0) return getBboxCentre(computeBbox(ring));
+  return [origin[0] + lonMoment / (3 * doubledArea), origin[1] + latMoment / (3 * doubledArea)];
 }

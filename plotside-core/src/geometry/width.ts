@@ -2,6 +2,9 @@ import type { Polygon } from '../contract/index.ts';
 import { computePolygonCentre, getExteriorRing } from './polygon.ts';
 import { createLocalProjection, RADIANS_PER_DEGREE, type LocalPoint } from './projection.ts';
 
+/** Rounding among near-collinear vertices must not end the search for the farthest one. */
+const CROSS_PRODUCT_TOLERANCE_M2 = 1e-9;
+
 export interface PolygonMeasurements {
   /** The least distance between two parallel lines that enclose the polygon. */
   minWidthM: number;
@@ -31,7 +34,7 @@ function computeConvexHull(points: readonly LocalPoint[]): LocalPoint[] {
   return [...computeHullChain(sortedPoints), ...computeHullChain(sortedPoints.reverse())];
 }
 
-/** The narrowest enclosing strip always lies along an edge of the convex hull. */
+/** Rotating calipers: the narrowest enclosing strip lies along an edge of the convex hull. */
 export function measurePolygon(polygon: Polygon): PolygonMeasurements {
   const { projectPoint } = createLocalProjection(computePolygonCentre(polygon));
   const hull = computeConvexHull(getExteriorRing(polygon).map(projectPoint));
@@ -39,14 +42,21 @@ export function measurePolygon(polygon: Polygon): PolygonMeasurements {
   if (hull.length < 3) return { minWidthM: 0, longAxisBearingDeg: 0 };
 
   let narrowest: PolygonMeasurements = { minWidthM: Infinity, longAxisBearingDeg: 0 };
+  let oppositeIndex = 0;
   hull.forEach((start, index) => {
     const end = getVertex(index + 1);
     const eastM = end[0] - start[0];
     const northM = end[1] - start[1];
-    const maxCrossProduct = hull.reduce(
-      (maximum, point) => Math.max(maximum, computeCrossProduct(start, end, point)),
-      0,
-    );
+    oppositeIndex = Math.max(oppositeIndex, index + 2);
+    let maxCrossProduct = computeCrossProduct(start, end, getVertex(oppositeIndex));
+    for (let nextIndex = oppositeIndex + 1; nextIndex < index + hull.length; nextIndex++) {
+      const crossProduct = computeCrossProduct(start, end, getVertex(nextIndex));
+      if (crossProduct < maxCrossProduct - CROSS_PRODUCT_TOLERANCE_M2) break;
+      if (crossProduct > maxCrossProduct) {
+        maxCrossProduct = crossProduct;
+        oppositeIndex = nextIndex;
+      }
+    }
     const widthM = maxCrossProduct / Math.hypot(eastM, northM);
     if (widthM < narrowest.minWidthM) {
       const bearingDeg = Math.atan2(eastM, northM) / RADIANS_PER_DEGREE;

@@ -1,1 +1,2 @@
-export {};
+export { derivePlotId } from './identifiers.ts';
+export * from './publication.ts';

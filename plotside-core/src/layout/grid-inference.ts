@@ -1,0 +1,149 @@
+import { computeMedian, groupItems } from '../collections.ts';
+import type { Bbox } from '../contract/index.ts';
+import type { GridAxis } from '../geometry/index.ts';
+import type { AlignedPlot } from './alignment.ts';
+import { formatCount, listLabels, refuseLayout } from './messages.ts';
+
+/** A plot narrower than this fraction of the median is clipped, so its centre is off its line. */
+const MIN_WHOLE_PLOT_FRACTION = 0.9;
+/** Plots with a lower ratio of length to width have no long axis to orient the ranges by. */
+const MIN_ELONGATION = 1.2;
+
+/** A division of the plots into parallel lines: the rows, or the ranges. */
+interface LineNumbering {
+  /** From 1, by plot index. */
+  lineNumbers: number[];
+  /** The plots' median extent across the lines. */
+  extentM: number;
+  direction: string;
+}
+
+export interface GridNumbers extends Record<GridAxis, number[]> {
+  warnings: string[];
+}
+
+interface Line {
+  centreM: number;
+  plotIndexes: number[];
+}
+
+function findInsertionIndex(lines: readonly Line[], centreM: number): number {
+  let low = 0;
+  let high = lines.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (lines[middle]!.centreM < centreM) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/**
+ * Numbers the lines that run along y, by ascending x. A sweep along y moves each line to its latest
+ * plot, so a line may be skewed, curved or interrupted.
+ */
+function traceLines(boxes: readonly Bbox[], direction: string): LineNumbering {
+  const extentM = computeMedian(boxes.map((box) => box[2] - box[0]));
+  const sweepOrder = [...boxes.keys()].sort((left, right) => boxes[left]![1] - boxes[right]![1]);
+  const lines: Line[] = [];
+  for (const plotIndex of sweepOrder) {
+    const box = boxes[plotIndex]!;
+    const centreM = (box[0] + box[2]) / 2;
+    const index = findInsertionIndex(lines, centreM);
+    const distanceBeforeM = index > 0 ? centreM - lines[index - 1]!.centreM : Infinity;
+    const distanceAfterM = index < lines.length ? lines[index]!.centreM - centreM : Infinity;
+    if (Math.min(distanceBeforeM, distanceAfterM) > extentM / 2) {
+      lines.splice(index, 0, { centreM, plotIndexes: [plotIndex] });
+      continue;
+    }
+    const line = lines[distanceBeforeM < distanceAfterM ? index - 1 : index]!;
+    line.plotIndexes.push(plotIndex);
+    if (box[2] - box[0] >= extentM * MIN_WHOLE_PLOT_FRACTION) line.centreM = centreM;
+  }
+  const lineNumbers = boxes.map(() => 0);
+  lines.forEach((line, index) => {
+    for (const plotIndex of line.plotIndexes) lineNumbers[plotIndex] = index + 1;
+  });
+  return { lineNumbers, extentM, direction };
+}
+
+/** Maps each line number to the distinct values of `axis` that the file gives on that line. */
+function collectDeclaredValues(
+  plots: readonly AlignedPlot[],
+  axis: GridAxis,
+  { lineNumbers }: LineNumbering,
+): Map<number, number[]> {
+  const valuesByLine = new Map<number, number[]>();
+  for (const [lineNumber, line] of groupItems(plots, (_plot, index) => lineNumbers[index]!)) {
+    valuesByLine.set(lineNumber, [...new Set(line.flatMap((plot) => plot.properties[axis] ?? []))]);
+  }
+  return valuesByLine;
+}
+
+function countConflicts(
+  plots: readonly AlignedPlot[],
+  numberings: Record<GridAxis, LineNumbering>,
+): number {
+  return [
+    ...collectDeclaredValues(plots, 'row', numberings.row).values(),
+    ...collectDeclaredValues(plots, 'range', numberings.range).values(),
+  ].reduce((count, values) => count + Math.max(values.length - 1, 0), 0);
+}
+
+/** Follows the file's own numbers; without any, the plots of a range share their long sides. */
+function assignAxes(plots: readonly AlignedPlot[]): Record<GridAxis, LineNumbering> {
+  const boxes = plots.map((plot) => plot.bounds);
+  const eastward = traceLines(boxes, 'west to east');
+  const southward = traceLines(
+    boxes.map((box) => [-box[3], box[0], -box[1], box[2]]),
+    'north to south',
+  );
+  const rangesEastward = { row: southward, range: eastward };
+  const rangesSouthward = { row: eastward, range: southward };
+  const southwardPreference =
+    countConflicts(plots, rangesEastward) - countConflicts(plots, rangesSouthward) ||
+    southward.extentM - eastward.extentM * MIN_ELONGATION;
+  return southwardPreference > 0 ? rangesSouthward : rangesEastward;
+}
+
+/** Returns each plot's row and range, reading those that the file lacks off the geometry. */
+export function resolveGridNumbers(plots: readonly AlignedPlot[]): GridNumbers {
+  const warnings: string[] = [];
+  let numberings: Record<GridAxis, LineNumbering> | undefined;
+
+  function resolveAxis(axis: GridAxis): number[] {
+    const unnumberedPlots = plots.filter((plot) => plot.properties[axis] === undefined);
+    if (unnumberedPlots.length === 0) return plots.map((plot) => plot.properties[axis]!);
+    numberings ??= assignAxes(plots);
+    const { lineNumbers, direction } = numberings[axis];
+    if (unnumberedPlots.length === plots.length) {
+      warnings.push(
+        `The layout has no ${axis} numbers, so they were read from the geometry: ` +
+          `${formatCount(new Set(lineNumbers).size, axis)}, numbered ${direction}. ` +
+          `To use a column instead, set propertyNames.${axis}.`,
+      );
+      return lineNumbers;
+    }
+
+    const valuesByLine = collectDeclaredValues(plots, axis, numberings[axis]);
+    const values = plots.map((plot, index) => {
+      const lineValues = valuesByLine.get(lineNumbers[index]!)!;
+      return plot.properties[axis] ?? (lineValues.length === 1 ? lineValues[0]! : NaN);
+    });
+    const unresolvedPlots = plots.filter((_plot, index) => Number.isNaN(values[index]));
+    if (unresolvedPlots.length > 0) {
+      refuseLayout(
+        'layout.features',
+        `The ${axis} is missing and the plots in line do not determine it. Fill it in for ` +
+          `${formatCount(unresolvedPlots.length, 'plot')}: ${listLabels(unresolvedPlots)}.`,
+      );
+    }
+    warnings.push(
+      `The ${axis} of ${formatCount(unnumberedPlots.length, 'plot')} was missing and was read ` +
+        `from the geometry: ${listLabels(unnumberedPlots)}.`,
+    );
+    return values;
+  }
+
+  return { row: resolveAxis('row'), range: resolveAxis('range'), warnings };
+}
