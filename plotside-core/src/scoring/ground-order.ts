@@ -1,0 +1,95 @@
+import type { LocalPoint } from '../geometry/index.ts';
+
+/** Two waypoints are abreast if their offset along the line is under this fraction of that across. */
+const MAX_ABREAST_SLOPE = 0.1;
+
+/** A plot within a pass, or a pass within a trial. */
+interface Waypoint {
+  /** Its row or range number. */
+  gridNumber: number;
+  eastM: number;
+  northM: number;
+}
+
+type Line = readonly Waypoint[];
+
+export function computeMeanPoint(waypoints: readonly Waypoint[]): LocalPoint {
+  let eastSumM = 0;
+  let northSumM = 0;
+  for (const waypoint of waypoints) {
+    eastSumM += waypoint.eastM;
+    northSumM += waypoint.northM;
+  }
+  return [eastSumM / waypoints.length, northSumM / waypoints.length];
+}
+
+/**
+ * Returns the given direction or its opposite: the one in which the numbers rise on the first of
+ * `lines` that has a trend. One line decides, since serpentine numbering cancels out over all.
+ */
+export function orientByNumbers([east, north]: LocalPoint, lines: readonly Line[]): LocalPoint {
+  const line = lines.find((items) =>
+    items.some((item) => item.gridNumber !== items[0]!.gridNumber),
+  );
+  if (!line) return [east, north];
+  const [meanEastM, meanNorthM] = computeMeanPoint(line);
+  const covariance = line.reduce(
+    (sum, { gridNumber, eastM, northM }) =>
+      sum + gridNumber * ((eastM - meanEastM) * east + (northM - meanNorthM) * north),
+    0,
+  );
+  return covariance < 0 ? [-east, -north] : [east, north];
+}
+
+/** The unit vector that best fits all `lines` (their principal axis), towards rising numbers. */
+export function fitDirection(lines: readonly Line[]): LocalPoint {
+  let varianceDifference = 0;
+  let covariance = 0;
+  for (const line of lines) {
+    const [meanEastM, meanNorthM] = computeMeanPoint(line);
+    for (const waypoint of line) {
+      const eastM = waypoint.eastM - meanEastM;
+      const northM = waypoint.northM - meanNorthM;
+      varianceDifference += eastM * eastM - northM * northM;
+      covariance += eastM * northM;
+    }
+  }
+  const angleRad = Math.atan2(2 * covariance, varianceDifference) / 2;
+  return orientByNumbers([Math.cos(angleRad), Math.sin(angleRad)], lines);
+}
+
+function computePathLengthM(waypoints: readonly Waypoint[]): number {
+  return waypoints.reduce((lengthM, waypoint, index) => {
+    const previous = waypoints[index - 1] ?? waypoint;
+    return lengthM + Math.hypot(waypoint.eastM - previous.eastM, waypoint.northM - previous.northM);
+  }, 0);
+}
+
+/**
+ * Orders `waypoints` along `direction`. Their numbers decide instead if that path is shorter, as it
+ * is round a curve or over blocks that lie side by side.
+ */
+export function sortOnGround<Item extends Waypoint>(
+  waypoints: readonly Item[],
+  [east, north]: LocalPoint,
+): Item[] {
+  function compareWaypoints(left: Item, right: Item): number {
+    const eastM = left.eastM - right.eastM;
+    const northM = left.northM - right.northM;
+    const alongM = eastM * east + northM * north;
+    if (left.gridNumber !== right.gridNumber) return alongM;
+    // Subplots abreast keep one order throughout, whatever the noise in their coordinates.
+    const acrossM = eastM * north - northM * east;
+    return Math.abs(alongM) < Math.abs(acrossM) * MAX_ABREAST_SLOPE ? acrossM : alongM;
+  }
+
+  const groundOrder = [...waypoints].sort(compareWaypoints);
+  const numberSign = groundOrder.at(-1)!.gridNumber < groundOrder[0]!.gridNumber ? -1 : 1;
+  const numberOrder = [...groundOrder].sort(
+    (left, right) => numberSign * (left.gridNumber - right.gridNumber),
+  );
+  if (numberOrder.every((waypoint, index) => waypoint === groundOrder[index])) return groundOrder;
+  return computePathLengthM(numberOrder) < computePathLengthM(groundOrder)
+    ? numberOrder
+    : groundOrder;
+}

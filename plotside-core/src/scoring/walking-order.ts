@@ -1,0 +1,84 @@
+import { groupItems } from '../collections.ts';
+import type { Plot } from '../contract/index.ts';
+import { computePolygonCentre, createLocalProjection, type GridAxis } from '../geometry/index.ts';
+import { computeMeanPoint, fitDirection, orientByNumbers, sortOnGround } from './ground-order.ts';
+
+export interface WalkingOrderOptions {
+  /** With `range`, each pass covers one range. */
+  axis: GridAxis;
+  isSerpentine: boolean;
+  /**
+   * The first plot. The plots before it follow at the end. If it is absent, unknown or archived,
+   * the order starts at the corner that the two flags select.
+   */
+  startPlotId?: string;
+  /** Walks the first pass towards falling numbers. Default: whether the start plot ends its pass. */
+  isFirstPassReversed?: boolean;
+  /** Takes the passes by falling numbers. Default: whether the start plot is in the last pass. */
+  isPassOrderReversed?: boolean;
+}
+
+/** The rows or ranges in their order on the ground, all pointing the same way. */
+function arrangePasses(plots: readonly Plot[], axis: GridAxis): Plot[][] {
+  const crossAxis = axis === 'row' ? 'range' : 'row';
+  const { projectPoint } = createLocalProjection(computePolygonCentre(plots[0]!.polygon));
+  const lines = [...groupItems(plots, (plot) => plot[axis]).values()].map((line) =>
+    line.map((plot) => {
+      const centre = projectPoint(computePolygonCentre(plot.polygon));
+      return { gridNumber: plot[crossAxis], eastM: centre[0], northM: centre[1], plot };
+    }),
+  );
+  lines.sort((left, right) => left[0]!.plot[axis] - right[0]!.plot[axis]);
+  const passDirection = fitDirection(lines);
+  const passes = lines.map((line) => {
+    const [eastM, northM] = computeMeanPoint(line);
+    const orderedPlots = sortOnGround(line, passDirection).map(({ plot }) => plot);
+    return { gridNumber: orderedPlots[0]![axis], eastM, northM, orderedPlots };
+  });
+  // Passes of one plot each have no direction to advance perpendicular to.
+  const advanceDirection =
+    passes.length === plots.length
+      ? fitDirection([passes])
+      : orientByNumbers([-passDirection[1], passDirection[0]], [passes]);
+  return sortOnGround(passes, advanceDirection).map(({ orderedPlots }) => orderedPlots);
+}
+
+/**
+ * Splits the plots that are not archived into passes, in walking order; the recorder turns between
+ * two passes. A start in mid-pass splits that pass, and its remainder comes last.
+ */
+export function computeWalkingPasses(
+  plots: readonly Plot[],
+  options: WalkingOrderOptions,
+): Plot[][] {
+  const activePlots = plots.filter((plot) => !plot.archived);
+  if (activePlots.length === 0) return [];
+  const passes = arrangePasses(activePlots, options.axis);
+  const isStartPlot = (plot: Plot): boolean => plot.id === options.startPlotId;
+  const startPass = options.startPlotId ? passes.find((pass) => pass.some(isStartPlot)) : undefined;
+  const {
+    isPassOrderReversed = startPass === passes.at(-1),
+    isFirstPassReversed = startPass !== undefined && isStartPlot(startPass.at(-1)!),
+  } = options;
+
+  if (isPassOrderReversed) passes.reverse();
+  const startPassIndex = startPass ? passes.indexOf(startPass) : 0;
+  passes.forEach((pass, index) => {
+    const isReturnPass = options.isSerpentine && (index - startPassIndex) % 2 !== 0;
+    if (isReturnPass !== isFirstPassReversed) pass.reverse();
+  });
+  if (!startPass) return passes;
+
+  const startPlotIndex = startPass.findIndex(isStartPlot);
+  return [
+    startPass.slice(startPlotIndex),
+    ...passes.slice(startPassIndex + 1),
+    ...passes.slice(0, startPassIndex),
+    startPass.slice(0, startPlotIndex),
+  ].filter((pass) => pass.length > 0);
+}
+
+/** Every plot that is not archived, exactly once, in walking order. */
+export function computeWalkingOrder(plots: readonly Plot[], options: WalkingOrderOptions): Plot[] {
+  return computeWalkingPasses(plots, options).flat();
+}
