@@ -31,7 +31,8 @@ export interface Bluetooth extends PermissionProvider {
     onDevice: (device: BluetoothDevice) => void,
     onError: (error: Error) => void,
   ): Unsubscribe;
-  connectDevice(deviceId: string, timeoutMs: number): Promise<BluetoothConnection>;
+  /** Connects and discovers services. It has no timeout; `disconnectDevice` cancels it. */
+  connectDevice(deviceId: string): Promise<BluetoothConnection>;
   /** Ends a connection or an attempt. May reject if there is neither. */
   disconnectDevice(deviceId: string): Promise<void>;
 }

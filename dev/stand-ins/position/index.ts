@@ -1,0 +1,3 @@
+export * from './simulated-bluetooth';
+export * from './simulated-location';
+export { createSimulatedPosition, type SimulatedPosition } from './simulated-position';
