@@ -1,0 +1,76 @@
+import type {
+  DeviceState,
+  EnrolmentRequest,
+  Member,
+  Plot,
+  Revision,
+  RevisionReferences,
+  SampleStatus,
+  Trait,
+  Trial,
+} from '@plotside/core';
+
+export interface StoredDevice extends EnrolmentRequest {
+  id: string;
+  code: string;
+  state: DeviceState;
+  expiresAtMs: number;
+  enrolmentSecret: string;
+  token: string;
+  isTokenUsed: boolean;
+  /** The enrolment that approval by the same organisation retires. */
+  previousDeviceId?: string;
+  orgId?: string;
+  approvedAt: string | null;
+  samplePrefix?: string;
+  lastContactAt: string | null;
+  unsentEntryCount: number | null;
+}
+
+export interface StoredEntry {
+  revisions: Revision[];
+  current: Revision;
+  /** Set by the office; overrides the status in the revisions. */
+  sampleStatus?: SampleStatus;
+}
+
+export type EntryChange =
+  { revision: Revision } | { sampleStatus: { entryId: string; status: SampleStatus } };
+
+export interface StoredTile {
+  contentType: string;
+  bytes: Uint8Array;
+}
+
+export interface StoredTrial {
+  trial: Trial;
+  plots: Plot[];
+  traits: Trait[];
+  references: NonNullable<RevisionReferences['trial']>;
+  /** The organisation's `trialSequence` at the trial's last change. */
+  sequence: number;
+  /** In commit order. A cursor is an index into this list. */
+  entryChanges: EntryChange[];
+  /** In the order of their first revisions. A cursor is an index into this list. */
+  entries: StoredEntry[];
+  /** By `z/x/y`. */
+  tiles: Map<string, StoredTile>;
+}
+
+export interface StoredOrganisation {
+  id: string;
+  name: string;
+  apiKey: string;
+  trialSequence: number;
+  members: Map<string, Member>;
+  trials: Map<string, StoredTrial>;
+  entries: Map<string, StoredEntry>;
+  media: Map<string, Uint8Array>;
+}
+
+/** Holds only values that `structuredClone` copies, because a snapshot is such a copy. */
+export interface BackendState {
+  serverEpoch: string;
+  organisations: Map<string, StoredOrganisation>;
+  devices: StoredDevice[];
+}
