@@ -1,1 +1,3 @@
+export * from './plot-summary.ts';
+export * from './rounds.ts';
 export * from './walking-order.ts';
