@@ -19,6 +19,7 @@ const BASE_ACCURACY_M: Record<FixMode, number> = {
 };
 
 const DEFAULT_HDOP = 2;
+const MAX_HDOP = 100;
 
 /** Returns null if the GGA `fixQuality` does not denote a position measured from satellites. */
 export function getFixMode(fixQuality: number): FixMode | null {
@@ -27,5 +28,5 @@ export function getFixMode(fixQuality: number): FixMode | null {
 
 /** Estimates the accuracy of a receiver that reports none. An `hdop` below 1 earns no credit. */
 export function estimateAccuracyM(fixMode: FixMode, hdop: number | null): number {
-  return BASE_ACCURACY_M[fixMode] * Math.max(1, hdop || DEFAULT_HDOP);
+  return BASE_ACCURACY_M[fixMode] * Math.min(MAX_HDOP, Math.max(1, hdop || DEFAULT_HDOP));
 }

@@ -1,0 +1,106 @@
+import {
+  addFixAge,
+  applyOffset,
+  detectWrongPlot,
+  proposePlot,
+  type LocalPoint,
+  type NoProposalReason,
+  type Plot,
+  type PlotIndex,
+  type TrackedFix,
+  type WrongPlotWarning,
+} from '@plotside/core';
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from '../../adapters/clock';
+import type { Unsubscribe } from '../../types/subscription';
+import type { PositionService } from './position.service';
+
+/** A trial's position checks by receiver id. `offset` is null if none was applied. */
+export const positionChecksSchema = z.record(
+  z.string(),
+  z.object({ layoutVersion: z.string(), offset: z.tuple([z.number(), z.number()]).nullable() }),
+);
+export type PositionChecks = z.output<typeof positionChecksSchema>;
+
+export interface TrialPositionState {
+  /** The best source's fix, shifted by `offset`. */
+  fix: TrackedFix | null;
+  proposedPlot: Plot | null;
+  /** Null while a plot is proposed. */
+  noProposalReason: NoProposalReason | 'no-fix' | null;
+  /** The offset of the receiver in use, on this version of the layout. */
+  offset: LocalPoint | null;
+  /** Whether the receiver in use has yet to be checked on this version of the layout. */
+  isCheckOffered: boolean;
+}
+
+export interface TrialPositionService {
+  store: StoreApi<TrialPositionState>;
+  /** Runs the position sources and updates `store` until stopped. */
+  start(): Unsubscribe;
+  checkTargetPlot(targetPlot: Plot): WrongPlotWarning | null;
+  /** A null `offset` ends the offer of a check, and removes any applied offset. */
+  savePositionCheck(receiverId: string, offset: LocalPoint | null): Promise<void>;
+}
+
+export interface TrialPositionOptions {
+  clock: Clock;
+  position: PositionService;
+  plotIndex: PlotIndex;
+  layoutVersion: string;
+  initialChecks: PositionChecks;
+  writeChecks(checks: PositionChecks): Promise<void>;
+}
+
+const NO_FIX_STATE: TrialPositionState = {
+  fix: null,
+  proposedPlot: null,
+  noProposalReason: 'no-fix',
+  offset: null,
+  isCheckOffered: false,
+};
+
+export function createTrialPositionService(options: TrialPositionOptions): TrialPositionService {
+  const { clock, position, plotIndex, layoutVersion } = options;
+  let checks = options.initialChecks;
+
+  function computeState(): TrialPositionState {
+    const rawFix = position.store.getState().fix;
+    if (!rawFix) return NO_FIX_STATE;
+    const storedCheck = rawFix.source === 'external' ? checks[rawFix.receiverId] : undefined;
+    const check = storedCheck?.layoutVersion === layoutVersion ? storedCheck : undefined;
+    const offset = check?.offset ?? null;
+    const fix = offset ? applyOffset(rawFix, offset) : rawFix;
+    const proposal = proposePlot(plotIndex, addFixAge(fix, clock.getMonotonicMs()));
+    return {
+      fix,
+      offset,
+      proposedPlot: proposal.plot,
+      noProposalReason: proposal.plot ? null : proposal.reason,
+      isCheckOffered: rawFix.source === 'external' && !rawFix.isStale && !check,
+    };
+  }
+
+  const store = createStore<TrialPositionState>(computeState);
+  const updateState = (): void => store.setState(computeState());
+
+  return {
+    store,
+    start() {
+      const subscriptions = [position.subscribeToUpdates(), position.store.subscribe(updateState)];
+      updateState();
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    checkTargetPlot(targetPlot) {
+      const { fix } = store.getState();
+      return fix && detectWrongPlot(plotIndex, addFixAge(fix, clock.getMonotonicMs()), targetPlot);
+    },
+    async savePositionCheck(receiverId, offset) {
+      const updatedChecks = { ...checks, [receiverId]: { layoutVersion, offset } };
+      await options.writeChecks(updatedChecks);
+      checks = updatedChecks;
+      updateState();
+    },
+  };
+}
