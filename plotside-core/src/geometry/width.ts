@@ -1,9 +1,11 @@
 import type { Polygon } from '../contract/index.ts';
-import { computePolygonCentre, getExteriorRing } from './polygon.ts';
+import { computeBbox, getBboxCentre, getExteriorRing } from './polygon.ts';
 import { createLocalProjection, RADIANS_PER_DEGREE, type LocalPoint } from './projection.ts';
 
 /** Rounding among near-collinear vertices must not end the search for the farthest one. */
 const CROSS_PRODUCT_TOLERANCE_M2 = 1e-9;
+/** Without rounding, a 2 m plot can measure 1.999999 m and is then not proposed at ±1 m. */
+const WIDTH_STEPS_PER_M = 10_000;
 
 export interface PolygonMeasurements {
   /** The least distance between two parallel lines that enclose the polygon. */
@@ -36,8 +38,9 @@ function computeConvexHull(points: readonly LocalPoint[]): LocalPoint[] {
 
 /** Rotating calipers: the narrowest enclosing strip lies along an edge of the convex hull. */
 export function measurePolygon(polygon: Polygon): PolygonMeasurements {
-  const { projectPoint } = createLocalProjection(computePolygonCentre(polygon));
-  const hull = computeConvexHull(getExteriorRing(polygon).map(projectPoint));
+  const ring = getExteriorRing(polygon);
+  const { projectPoint } = createLocalProjection(getBboxCentre(computeBbox(ring)));
+  const hull = computeConvexHull(ring.map(projectPoint));
   const getVertex = (index: number): LocalPoint => hull[index % hull.length]!;
   if (hull.length < 3) return { minWidthM: 0, longAxisBearingDeg: 0 };
 
@@ -63,6 +66,7 @@ export function measurePolygon(polygon: Polygon): PolygonMeasurements {
       narrowest = { minWidthM: widthM, longAxisBearingDeg: (bearingDeg + 360) % 180 };
     }
   });
+  narrowest.minWidthM = Math.round(narrowest.minWidthM * WIDTH_STEPS_PER_M) / WIDTH_STEPS_PER_M;
   return narrowest;
 }
 

@@ -24,7 +24,6 @@ export interface GridNumbers extends Record<GridAxis, number[]> {
 
 interface Line {
   centreM: number;
-  plotIndexes: number[];
 }
 
 function findInsertionIndex(lines: readonly Line[], centreM: number): number {
@@ -44,26 +43,32 @@ function findInsertionIndex(lines: readonly Line[], centreM: number): number {
  */
 function traceLines(boxes: readonly Bbox[], direction: string): LineNumbering {
   const extentM = computeMedian(boxes.map((box) => box[2] - box[0]));
-  const sweepOrder = [...boxes.keys()].sort((left, right) => boxes[left]![1] - boxes[right]![1]);
+  const sortedBoxes = [...boxes].sort((left, right) => left[1] - right[1]);
+  const isWholePlot = (box: Bbox): boolean => box[2] - box[0] >= extentM * MIN_WHOLE_PLOT_FRACTION;
   const lines: Line[] = [];
-  for (const plotIndex of sweepOrder) {
-    const box = boxes[plotIndex]!;
+
+  function assignLine(box: Bbox): Line {
     const centreM = (box[0] + box[2]) / 2;
     const index = findInsertionIndex(lines, centreM);
     const distanceBeforeM = index > 0 ? centreM - lines[index - 1]!.centreM : Infinity;
     const distanceAfterM = index < lines.length ? lines[index]!.centreM - centreM : Infinity;
     if (Math.min(distanceBeforeM, distanceAfterM) > extentM / 2) {
-      lines.splice(index, 0, { centreM, plotIndexes: [plotIndex] });
-      continue;
+      lines.splice(index, 0, { centreM });
+      return lines[index]!;
     }
     const line = lines[distanceBeforeM < distanceAfterM ? index - 1 : index]!;
-    line.plotIndexes.push(plotIndex);
-    if (box[2] - box[0] >= extentM * MIN_WHOLE_PLOT_FRACTION) line.centreM = centreM;
+    if (isWholePlot(box)) line.centreM = centreM;
+    return line;
   }
-  const lineNumbers = boxes.map(() => 0);
-  lines.forEach((line, index) => {
-    for (const plotIndex of line.plotIndexes) lineNumbers[plotIndex] = index + 1;
-  });
+
+  // A reverse sweep puts each line at its first whole plot, for the clipped plots before that one.
+  sortedBoxes.filter(isWholePlot).reverse().forEach(assignLine);
+  const lineByBox = new Map(sortedBoxes.map((box) => [box, assignLine(box)]));
+  const usedLines = new Set(lineByBox.values());
+  const numberByLine = new Map(
+    lines.filter((line) => usedLines.has(line)).map((line, index) => [line, index + 1]),
+  );
+  const lineNumbers = boxes.map((box) => numberByLine.get(lineByBox.get(box)!)!);
   return { lineNumbers, extentM, direction };
 }
 

@@ -4,7 +4,7 @@ import type { LocalPoint } from '../geometry/index.ts';
 const MAX_ABREAST_SLOPE = 0.1;
 
 /** A plot within a pass, or a pass within a trial. */
-interface Waypoint {
+export interface Waypoint {
   /** Its row or range number. */
   gridNumber: number;
   eastM: number;
@@ -23,25 +23,30 @@ export function computeMeanPoint(waypoints: readonly Waypoint[]): LocalPoint {
   return [eastSumM / waypoints.length, northSumM / waypoints.length];
 }
 
-/**
- * Returns the given direction or its opposite: the one in which the numbers rise on the first of
- * `lines` that has a trend. One line decides, since serpentine numbering cancels out over all.
- */
-export function orientByNumbers([east, north]: LocalPoint, lines: readonly Line[]): LocalPoint {
-  const line = lines.find((items) =>
-    items.some((item) => item.gridNumber !== items[0]!.gridNumber),
-  );
-  if (!line) return [east, north];
+/** 1 if the numbers on `line` rise along the given direction, and -1 if they fall. */
+function computeNumberTrend(line: Line, [east, north]: LocalPoint): number {
   const [meanEastM, meanNorthM] = computeMeanPoint(line);
   const covariance = line.reduce(
     (sum, { gridNumber, eastM, northM }) =>
       sum + gridNumber * ((eastM - meanEastM) * east + (northM - meanNorthM) * north),
     0,
   );
-  return covariance < 0 ? [-east, -north] : [east, north];
+  return covariance < 0 ? -1 : 1;
 }
 
-/** The unit vector that best fits all `lines` (their principal axis), towards rising numbers. */
+/**
+ * Returns `direction` or its opposite: the one in which the numbers rise on the first of `lines`
+ * that has several. One line decides, since serpentine numbering cancels out over all.
+ */
+export function orientByNumbers(direction: LocalPoint, lines: readonly Line[]): LocalPoint {
+  const line = lines.find((items) =>
+    items.some((item) => item.gridNumber !== items[0]!.gridNumber),
+  );
+  const trend = line ? computeNumberTrend(line, direction) : 1;
+  return [direction[0] * trend, direction[1] * trend];
+}
+
+/** The unit vector that best fits all `lines` (their principal axis), with an arbitrary sign. */
 export function fitDirection(lines: readonly Line[]): LocalPoint {
   let varianceDifference = 0;
   let covariance = 0;
@@ -55,10 +60,10 @@ export function fitDirection(lines: readonly Line[]): LocalPoint {
     }
   }
   const angleRad = Math.atan2(2 * covariance, varianceDifference) / 2;
-  return orientByNumbers([Math.cos(angleRad), Math.sin(angleRad)], lines);
+  return [Math.cos(angleRad), Math.sin(angleRad)];
 }
 
-function computePathLengthM(waypoints: readonly Waypoint[]): number {
+export function computePathLengthM(waypoints: readonly Waypoint[]): number {
   return waypoints.reduce((lengthM, waypoint, index) => {
     const previous = waypoints[index - 1] ?? waypoint;
     return lengthM + Math.hypot(waypoint.eastM - previous.eastM, waypoint.northM - previous.northM);
@@ -84,11 +89,17 @@ export function sortOnGround<Item extends Waypoint>(
   }
 
   const groundOrder = [...waypoints].sort(compareWaypoints);
-  const numberSign = groundOrder.at(-1)!.gridNumber < groundOrder[0]!.gridNumber ? -1 : 1;
-  const numberOrder = [...groundOrder].sort(
-    (left, right) => numberSign * (left.gridNumber - right.gridNumber),
-  );
-  if (numberOrder.every((waypoint, index) => waypoint === groundOrder[index])) return groundOrder;
+  const trend = computeNumberTrend(groundOrder, [east, north]);
+  const compareNumbers = (left: Item, right: Item): number =>
+    trend * (left.gridNumber - right.gridNumber);
+  if (
+    groundOrder.every(
+      (item, index) => index === 0 || compareNumbers(groundOrder[index - 1]!, item) <= 0,
+    )
+  ) {
+    return groundOrder;
+  }
+  const numberOrder = [...groundOrder].sort(compareNumbers);
   return computePathLengthM(numberOrder) < computePathLengthM(groundOrder)
     ? numberOrder
     : groundOrder;

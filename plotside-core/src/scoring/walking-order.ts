@@ -1,7 +1,6 @@
-import { groupItems } from '../collections.ts';
 import type { Plot } from '../contract/index.ts';
-import { computePolygonCentre, createLocalProjection, type GridAxis } from '../geometry/index.ts';
-import { computeMeanPoint, fitDirection, orientByNumbers, sortOnGround } from './ground-order.ts';
+import type { GridAxis } from '../geometry/index.ts';
+import { arrangePasses } from './pass-arrangement.ts';
 
 export interface WalkingOrderOptions {
   /** With `range`, each pass covers one range. */
@@ -16,31 +15,6 @@ export interface WalkingOrderOptions {
   isFirstPassReversed?: boolean;
   /** Takes the passes by falling numbers. Default: whether the start plot is in the last pass. */
   isPassOrderReversed?: boolean;
-}
-
-/** The rows or ranges in their order on the ground, all pointing the same way. */
-function arrangePasses(plots: readonly Plot[], axis: GridAxis): Plot[][] {
-  const crossAxis = axis === 'row' ? 'range' : 'row';
-  const { projectPoint } = createLocalProjection(computePolygonCentre(plots[0]!.polygon));
-  const lines = [...groupItems(plots, (plot) => plot[axis]).values()].map((line) =>
-    line.map((plot) => {
-      const centre = projectPoint(computePolygonCentre(plot.polygon));
-      return { gridNumber: plot[crossAxis], eastM: centre[0], northM: centre[1], plot };
-    }),
-  );
-  lines.sort((left, right) => left[0]!.plot[axis] - right[0]!.plot[axis]);
-  const passDirection = fitDirection(lines);
-  const passes = lines.map((line) => {
-    const [eastM, northM] = computeMeanPoint(line);
-    const orderedPlots = sortOnGround(line, passDirection).map(({ plot }) => plot);
-    return { gridNumber: orderedPlots[0]![axis], eastM, northM, orderedPlots };
-  });
-  // Passes of one plot each have no direction to advance perpendicular to.
-  const advanceDirection =
-    passes.length === plots.length
-      ? fitDirection([passes])
-      : orientByNumbers([-passDirection[1], passDirection[0]], [passes]);
-  return sortOnGround(passes, advanceDirection).map(({ orderedPlots }) => orderedPlots);
 }
 
 /**
