@@ -11,7 +11,11 @@ describe.each(listCorpusLayouts())('%s/plots.geojson', (name) => {
   it('keeps every plot with its properties and polygon', () => {
     expect(trial).toMatchObject({ plotCount: expected.plotCount, bbox: expected.bbox });
     expect(plots).toMatchObject(
-      layout.features.map(({ properties, geometry }) => ({ ...properties, polygon: geometry })),
+      layout.features.map(({ properties, geometry }) => ({
+        ...properties,
+        treatment: properties.treatment?.trim(),
+        polygon: geometry,
+      })),
     );
   });
 

@@ -24,6 +24,8 @@ export interface GridNumbers extends Record<GridAxis, number[]> {
 
 interface Line {
   centreM: number;
+  /** Otherwise `centreM` is that of a clipped plot, and only approximate. */
+  hasWholePlot: boolean;
 }
 
 function findInsertionIndex(lines: readonly Line[], centreM: number): number {
@@ -50,14 +52,23 @@ function traceLines(boxes: readonly Bbox[], direction: string): LineNumbering {
   function assignLine(box: Bbox): Line {
     const centreM = (box[0] + box[2]) / 2;
     const index = findInsertionIndex(lines, centreM);
-    const distanceBeforeM = index > 0 ? centreM - lines[index - 1]!.centreM : Infinity;
-    const distanceAfterM = index < lines.length ? lines[index]!.centreM - centreM : Infinity;
-    if (Math.min(distanceBeforeM, distanceAfterM) > extentM / 2) {
-      lines.splice(index, 0, { centreM });
-      return lines[index]!;
+    const getDistanceM = (line: Line): number => Math.abs(line.centreM - centreM);
+    let [line] = lines
+      .slice(Math.max(index - 1, 0), index + 1)
+      .filter((candidate) => getDistanceM(candidate) <= extentM / 2)
+      .sort(
+        (left, right) =>
+          Number(right.hasWholePlot) - Number(left.hasWholePlot) ||
+          getDistanceM(left) - getDistanceM(right),
+      );
+    if (!line) {
+      line = { centreM, hasWholePlot: false };
+      lines.splice(index, 0, line);
     }
-    const line = lines[distanceBeforeM < distanceAfterM ? index - 1 : index]!;
-    if (isWholePlot(box)) line.centreM = centreM;
+    if (isWholePlot(box)) {
+      line.centreM = centreM;
+      line.hasWholePlot = true;
+    }
     return line;
   }
 
