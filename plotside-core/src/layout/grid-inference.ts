@@ -68,6 +68,9 @@ function traceLines(boxes: readonly Bbox[], direction: string): LineNumbering {
     if (isWholePlot(box)) {
       line.centreM = centreM;
       line.hasWholePlot = true;
+    } else {
+      // A clipped plot moves the line only as far as it takes to contain the plot.
+      line.centreM = Math.min(Math.max(line.centreM, box[2] - extentM / 2), box[0] + extentM / 2);
     }
     return line;
   }

@@ -58,6 +58,18 @@ describe('rows and ranges read from the geometry', () => {
     expectSameLines(publishFeatures(keepLabels(features)).plots, features, 'range');
   });
 
+  it('follows a skewed row that the field boundary tapers to a sliver', () => {
+    const features = createGridFeatures({ rangeCount: 10, skewM: 0.04 });
+    for (let index = 0; index < 10; index++) {
+      features[index * 3].geometry = createRectangle({
+        x: index * 0.24,
+        y: index * 7,
+        widthM: 2 - index * 0.2,
+      });
+    }
+    expectSameLines(publishFeatures(keepLabels(features)).plots, features, 'row');
+  });
+
   it('reads the absent axis across the given one, whatever the shape of the plots', () => {
     const features = mapProperties(createGridFeatures(), ({ label, range }) => ({
       label,
