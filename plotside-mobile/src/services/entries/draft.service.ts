@@ -1,0 +1,151 @@
+import { createStore } from 'zustand/vanilla';
+import type { Transaction } from '../../database/database';
+import {
+  deleteDrafts,
+  deleteMedia,
+  insertMedia,
+  selectDrafts,
+  upsertDraft,
+  type DraftRow,
+} from '../../database/draft-queries';
+import type { SessionService } from '../device/session.service';
+import type { OrganisationContext, ReadonlyStore } from '../service-context';
+import { ServiceError } from '../service-error';
+import type { SavedChange } from './revision-builder';
+
+export type Draft = DraftRow;
+
+export type DraftInput = Pick<Draft, 'entryId' | 'trialId' | 'plotIds' | 'kind' | 'values'> &
+  Partial<Pick<Draft, 'baseRevision'>>;
+
+export interface DraftService {
+  /** The signed-in recorder's drafts, the most recently changed first. */
+  store: ReadonlyStore<{ drafts: Draft[] }>;
+  /**
+   * Creates the draft, or replaces its `values`; its plots stay frozen. Writes are coalesced, so
+   * each keystroke may call it. A call that arrives after its entry was saved is ignored.
+   */
+  saveDraft(input: DraftInput): Promise<void>;
+  /** Also deletes the draft's photo. */
+  discardDraft(entryId: string): Promise<void>;
+  /** Records which draft the open camera belongs to; null when it closes. */
+  setCameraDraft(entryId: string | null): Promise<void>;
+  getCameraDraft(): Draft | undefined;
+  /** Replaces the draft's photo with an imported file. */
+  attachPhoto(entryId: string, photo: { id: string; bytes: number }): Promise<void>;
+  closeDrafts(transaction: Transaction, savedChanges: readonly SavedChange[]): Promise<void>;
+}
+
+export async function createDraftService(
+  { database, clock, mediaFiles, getMediaPath, reportError }: OrganisationContext,
+  session: SessionService,
+): Promise<DraftService> {
+  let allDrafts = await database.read(selectDrafts);
+  const storedDrafts = new WeakSet(allDrafts);
+  const savedRevisionNumbers = new Map<string, number>();
+  const store = createStore(() => ({ drafts: [] as Draft[] }));
+  const findDraft = (entryId: string): Draft | undefined =>
+    allDrafts.find((draft) => draft.entryId === entryId);
+
+  function publishDrafts(): void {
+    const recorderId = session.store.getState().recorder?.id;
+    store.setState({ drafts: allDrafts.filter((draft) => draft.recorderId === recorderId) });
+  }
+
+  function replaceDraft(entryId: string, draft: Draft | null): void {
+    const otherDrafts = allDrafts.filter((other) => other.entryId !== entryId);
+    allDrafts = draft ? [draft, ...otherDrafts] : otherDrafts;
+    publishDrafts();
+  }
+
+  /** Memory is updated first, so that the form survives the lock even on a full disk. */
+  function writeDraft(draft: Draft): Promise<void> {
+    replaceDraft(draft.entryId, draft);
+    return database.write(async ({ executor, onCommit }) => {
+      const latestDraft = findDraft(draft.entryId);
+      if (!latestDraft || storedDrafts.has(latestDraft)) return;
+      await upsertDraft(executor, latestDraft);
+      onCommit(() => storedDrafts.add(latestDraft));
+    });
+  }
+
+  async function deletePhotos(
+    { executor, onCommit }: Transaction,
+    { mediaIds }: Draft,
+  ): Promise<void> {
+    await deleteMedia(executor, mediaIds);
+    for (const mediaId of mediaIds) {
+      onCommit(() => void mediaFiles.deleteFile(getMediaPath(mediaId)).catch(reportError));
+    }
+  }
+
+  function assertOwner(draft: Draft | undefined): void {
+    const { recorder } = session.store.getState();
+    if (draft && recorder && draft.recorderId !== recorder.id) {
+      throw new ServiceError('not-owner', `Draft ${draft.entryId} belongs to another recorder`);
+    }
+  }
+
+  session.store.subscribe(publishDrafts);
+
+  return {
+    store,
+    saveDraft: async ({ entryId, trialId, plotIds, kind, values, baseRevision = 0 }) => {
+      if ((savedRevisionNumbers.get(entryId) ?? 0) > baseRevision) return;
+      const draft = findDraft(entryId) ?? {
+        entryId,
+        trialId,
+        plotIds,
+        kind,
+        values,
+        baseRevision,
+        recorderId: session.requireRecorder().id,
+        mediaIds: [],
+        isAwaitingCamera: false,
+        updatedAtMs: 0,
+      };
+      assertOwner(draft);
+      await writeDraft({ ...draft, values, updatedAtMs: clock.getTimeMs() });
+    },
+    discardDraft: (entryId) =>
+      database.write(async (transaction) => {
+        const draft = findDraft(entryId);
+        if (!draft) return;
+        assertOwner(draft);
+        await deleteDrafts(transaction.executor, [entryId]);
+        await deletePhotos(transaction, draft);
+        transaction.onCommit(() => replaceDraft(entryId, null));
+      }),
+    getCameraDraft: () => allDrafts.find((draft) => draft.isAwaitingCamera),
+    setCameraDraft: async (entryId) => {
+      const changedDrafts = allDrafts.filter(
+        (draft) => draft.isAwaitingCamera !== (draft.entryId === entryId),
+      );
+      await Promise.all(
+        changedDrafts.map((draft) =>
+          writeDraft({ ...draft, isAwaitingCamera: !draft.isAwaitingCamera }),
+        ),
+      );
+    },
+    attachPhoto: (entryId, photo) =>
+      database.write(async (transaction) => {
+        const draft = findDraft(entryId);
+        if (!draft) throw new ServiceError('not-found', `No draft has entryId ${entryId}`);
+        const changes = { mediaIds: [photo.id], isAwaitingCamera: false };
+        await deletePhotos(transaction, draft);
+        await insertMedia(transaction.executor, { ...photo, entryId });
+        await upsertDraft(transaction.executor, { ...draft, ...changes });
+        transaction.onCommit(() => replaceDraft(entryId, { ...findDraft(entryId)!, ...changes }));
+      }),
+    closeDrafts: async ({ executor, onCommit }, savedChanges) => {
+      const entryIds = savedChanges.map(({ revision }) => revision.id).filter(findDraft);
+      if (entryIds.length > 0) await deleteDrafts(executor, entryIds);
+      onCommit(() => {
+        for (const { revision } of savedChanges) {
+          savedRevisionNumbers.set(revision.id, revision.revision);
+          if (findDraft(revision.id)) replaceDraft(revision.id, null);
+        }
+      });
+    },
+  };
+}
