@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { ContractError } from './errors.ts';
 import {
   MAX_BATCH_SIZE,
   MAX_MEDIA_PER_ENTRY,
@@ -104,6 +105,18 @@ export const batchResultSchema = z.discriminatedUnion('status', [
   }),
 ]);
 export type BatchResult = z.output<typeof batchResultSchema>;
+
+/** The result for a batch item that was refused with `error`. `item` can be any JSON value. */
+export function createRejectedResult(item: unknown, error: ContractError): BatchResult {
+  const { id, revision, revisedAt, recordedAt } = Object(item) as Record<string, unknown>;
+  return {
+    id: typeof id === 'string' ? id : null,
+    revision: typeof revision === 'number' ? revision : null,
+    revisedAt: timestampSchema.or(z.string()).safeParse(revisedAt ?? recordedAt).data ?? null,
+    status: 'rejected',
+    ...error.toJSON(),
+  };
+}
 
 export const batchResponseSchema = z.object({ results: z.array(batchResultSchema) });
 export type BatchResponse = z.output<typeof batchResponseSchema>;

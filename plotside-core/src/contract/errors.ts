@@ -71,21 +71,25 @@ export function quoteValue(value: unknown): string {
   return JSON.stringify(value.slice(0, MAX_QUOTED_LENGTH) + suffix);
 }
 
-function describeIssue(issue: z.core.$ZodIssue, input: unknown): string {
+function describeIssue(issue: z.core.$ZodIssue, input: unknown, inputName: string): string {
   const value = issue.path.reduce<unknown>(
     (parent, key) => (parent as Record<PropertyKey, unknown> | null | undefined)?.[key],
     input,
   );
-  const field = z.core.toDotPath(issue.path) || 'body';
+  const field = z.core.toDotPath(issue.path) || inputName;
   return `${field}: ${issue.message} (value: ${quoteValue(value)})`;
 }
 
 /** Parses `input`, or throws an `invalid_input` error that names the fields and their values. */
-export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+export function parseInput<Output>(
+  schema: z.ZodType<Output>,
+  input: unknown,
+  inputName = 'body',
+): Output {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
   const descriptions = result.error.issues
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
-    .map((issue) => describeIssue(issue, input));
+    .map((issue) => describeIssue(issue, input, inputName));
   throw new ContractError('invalid_input', descriptions.join('; '));
 }

@@ -1,3 +1,4 @@
+export * from './admin.ts';
 export * from './devices.ts';
 export * from './entries.ts';
 export * from './errors.ts';

@@ -8,3 +8,7 @@ export const MAX_SUBSAMPLE_COUNT = 100;
 export const MAX_MEDIA_PER_ENTRY = 20;
 export const MAX_BATCH_SIZE = 500;
 export const MAX_MEDIA_BYTES = 20 * 1024 * 1024;
+export const MAX_ENTRY_BODY_BYTES = 8 * 1024 * 1024;
+export const MAX_TRIAL_BODY_BYTES = 64 * 1024 * 1024;
+export const MAX_BASEMAP_BYTES = 2 * 1024 * 1024 * 1024;
+export const MAX_TILE_ZOOM = 26;

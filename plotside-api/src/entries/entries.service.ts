@@ -1,0 +1,148 @@
+import { Injectable } from '@nestjs/common';
+import {
+  compareRevisions,
+  type EntryPage,
+  type EntrySyncPage,
+  type Revision,
+  type SampleStatus,
+} from '@plotside/core';
+import { and, between, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { Database } from '../database/database.ts';
+import { getSingleRow } from '../database/query-helpers.ts';
+import { revisions, sampleStatuses, trials } from '../database/schema/index.ts';
+import { createNotFoundError } from '../http/errors.ts';
+import { getTrialRow, matchTrial, matchTrialRows, type TrialKey } from '../trials/trial-queries.ts';
+
+const MAX_PAGE_ROW_COUNT = 1_000;
+/** A page ends with the revision that takes it to this size. */
+const PAGE_BYTES = 2 * 1024 * 1024;
+
+/** Selects current, undeleted revisions. With a trial, it is indexed in `firstSequence` order. */
+export const IS_CURRENT_AND_UNDELETED = sql`${revisions.isCurrent} and not ${revisions.deleted}`;
+
+interface RevisionPage {
+  entries: Revision[];
+  lastSequence: number | undefined;
+  hasMore: boolean;
+}
+
+@Injectable()
+export class EntriesService {
+  constructor(private readonly database: Database) {}
+
+  /** Every device's revisions and the office's sample statuses, in commit order. */
+  async listChanges(key: TrialKey, afterSequence: number): Promise<EntrySyncPage> {
+    // Every change up to a committed value of the counter is itself committed.
+    const { entrySequence } = await getTrialRow(this.database.orm, key);
+    if (afterSequence >= entrySequence) {
+      return { entries: [], sampleStatuses: [], cursor: String(afterSequence), hasMore: false };
+    }
+    const maxSequence = Math.min(entrySequence, afterSequence + MAX_PAGE_ROW_COUNT);
+    const page = await this.readPage(
+      key,
+      'sequence',
+      between(revisions.sequence, afterSequence + 1, maxSequence),
+    );
+    const endSequence = (page.hasMore && page.lastSequence) || maxSequence;
+    return {
+      entries: page.entries,
+      sampleStatuses: await this.listSampleStatuses(
+        key,
+        between(sampleStatuses.sequence, afterSequence + 1, endSequence),
+      ),
+      cursor: String(endSequence),
+      hasMore: endSequence < entrySequence,
+    };
+  }
+
+  /** Current, undeleted revisions in order of first arrival, with the office's sample status. */
+  async listCurrentEntries(key: TrialKey, afterSequence: number): Promise<EntryPage> {
+    await getTrialRow(this.database.orm, key);
+    const {
+      entries,
+      lastSequence = afterSequence,
+      hasMore,
+    } = await this.readPage(
+      key,
+      'firstSequence',
+      and(IS_CURRENT_AND_UNDELETED, gt(revisions.firstSequence, afterSequence)),
+    );
+    const samples = new Map(entries.flatMap(({ id, sample }) => (sample ? [[id, sample]] : [])));
+    const statuses = await this.listSampleStatuses(
+      key,
+      inArray(sampleStatuses.entryId, [...samples.keys()]),
+    );
+    for (const { entryId, status } of statuses) {
+      const sample = samples.get(entryId);
+      if (sample) sample.status = status;
+    }
+    return { entries, cursor: String(lastSequence), hasMore };
+  }
+
+  /** All revisions of an entry. The last is current. */
+  async listRevisions(orgId: string, entryId: string): Promise<Revision[]> {
+    const rows = await this.database.orm
+      .select({ content: revisions.content })
+      .from(revisions)
+      .where(and(eq(revisions.orgId, orgId), eq(revisions.entryId, entryId)));
+    if (rows.length === 0) throw createNotFoundError('id', 'entry', entryId);
+    return rows.map((row) => row.content).sort(compareRevisions);
+  }
+
+  async setSampleStatus(orgId: string, entryId: string, status: SampleStatus): Promise<void> {
+    const [entry] = await this.listRevisions(orgId, entryId);
+    if (entry?.kind !== 'sample') throw createNotFoundError('entryId', 'sample', entryId);
+    const key = { orgId, trialId: entry.trialId };
+    await this.database.runTransaction(async (transaction) => {
+      const rows = await transaction
+        .update(trials)
+        .set({ entrySequence: sql`${trials.entrySequence} + 1` })
+        .where(matchTrial(key))
+        .returning({ sequence: trials.entrySequence });
+      const changes = { status, sequence: getSingleRow(rows).sequence };
+      await transaction
+        .insert(sampleStatuses)
+        .values({ ...key, entryId, ...changes })
+        .onConflictDoUpdate({
+          target: [sampleStatuses.entryId, sampleStatuses.orgId],
+          set: changes,
+        });
+    });
+  }
+
+  private listSampleStatuses(
+    key: TrialKey,
+    condition: SQL,
+  ): Promise<EntrySyncPage['sampleStatuses']> {
+    return this.database.orm
+      .select({ entryId: sampleStatuses.entryId, status: sampleStatuses.status })
+      .from(sampleStatuses)
+      .where(and(matchTrialRows(sampleStatuses, key), condition))
+      .orderBy(sampleStatuses.sequence);
+  }
+
+  private async readPage(
+    key: TrialKey,
+    sortKey: 'sequence' | 'firstSequence',
+    condition: SQL | undefined,
+  ): Promise<RevisionPage> {
+    const sequence = revisions[sortKey];
+    const { contentBytes, content } = revisions;
+    const precedingBytes = sql`sum(${contentBytes}) over (order by ${sequence}) - ${contentBytes}`;
+    const rows = await this.database.orm
+      .select({
+        sequence,
+        content: sql<Revision | null>`case when ${precedingBytes} < ${PAGE_BYTES} then ${content} end`,
+      })
+      .from(revisions)
+      .where(and(matchTrialRows(revisions, key), condition))
+      .orderBy(sequence)
+      .limit(MAX_PAGE_ROW_COUNT + 1);
+    const entries = rows.slice(0, MAX_PAGE_ROW_COUNT).flatMap((row) => row.content ?? []);
+    return {
+      entries,
+      lastSequence: rows[entries.length - 1]?.sequence,
+      hasMore: entries.length < rows.length,
+    };
+  }
+}

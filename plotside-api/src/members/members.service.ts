@@ -1,0 +1,44 @@
+import { Injectable } from '@nestjs/common';
+import type { CreateMemberRequest, Member, UpdateMemberRequest } from '@plotside/core';
+import { and, eq } from 'drizzle-orm';
+import { Database } from '../database/database.ts';
+import { getSingleRow } from '../database/query-helpers.ts';
+import { members } from '../database/schema/index.ts';
+import { createNotFoundError } from '../http/errors.ts';
+
+const MEMBER_COLUMNS = { id: members.id, displayName: members.displayName, active: members.active };
+
+@Injectable()
+export class MembersService {
+  constructor(private readonly database: Database) {}
+
+  listMembers(orgId: string): Promise<Member[]> {
+    return this.database.orm
+      .select(MEMBER_COLUMNS)
+      .from(members)
+      .where(eq(members.orgId, orgId))
+      .orderBy(members.displayName, members.id);
+  }
+
+  async createMember(orgId: string, request: CreateMemberRequest): Promise<Member> {
+    return getSingleRow(
+      await this.database.orm
+        .insert(members)
+        .values({ ...request, orgId })
+        .returning(MEMBER_COLUMNS),
+    );
+  }
+
+  async updateMember(orgId: string, id: string, request: UpdateMemberRequest): Promise<Member> {
+    const [member] = await this.database.orm
+      .update(members)
+      .set({
+        displayName: request.displayName ?? members.displayName,
+        active: request.active ?? members.active,
+      })
+      .where(and(eq(members.orgId, orgId), eq(members.id, id)))
+      .returning(MEMBER_COLUMNS);
+    if (!member) throw createNotFoundError('id', 'member', id);
+    return member;
+  }
+}
