@@ -14,6 +14,19 @@ export const colors = {
   danger: { fill: '#EF4444', text: '#B91C1C', background: '#FEE2E2' },
 } as const;
 
+/** Viridis, from low to high. Its lightness falls steadily, so it reads without colour vision. */
+export const heatRamp = [
+  '#FDE725',
+  '#ADDC30',
+  '#5EC962',
+  '#28AE80',
+  '#21918C',
+  '#2C728E',
+  '#3B528B',
+  '#472D7B',
+  '#440154',
+] as const;
+
 export const fontSizes = {
   caption: 12,
   footnote: 13,
