@@ -1,0 +1,3 @@
+export * from './camera.ts';
+export * from './target.ts';
+export * from './viewport.ts';
