@@ -49,3 +49,13 @@ export interface MapViewProps {
 
 /** Fills its parent. */
 export type MapView = ComponentType<MapViewProps>;
+
+/** The camera under the names that both MapLibre libraries use. */
+export function toCameraOptions({ centre, zoom, bearingDeg }: MapCamera): {
+  center: LonLat;
+  zoom: number;
+  bearing: number;
+} {
+  return { center: centre, zoom, bearing: bearingDeg };
+}
+

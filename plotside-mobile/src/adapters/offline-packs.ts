@@ -4,6 +4,7 @@ import type { TileCredentials } from './map-view';
 export interface PackStatus {
   /** From 0 to 1. */
   completedRatio: number;
+  /** Size of the tiles alone. */
   storedBytes: number;
   isComplete: boolean;
 }

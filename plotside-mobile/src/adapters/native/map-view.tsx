@@ -6,7 +6,7 @@ import {
   type CameraRef,
   type ViewStateChangeEvent,
 } from '@maplibre/maplibre-react-native';
-import { MAX_MAP_ZOOM, type LonLat, type MapCamera } from '@plotside/core';
+import { MAX_MAP_ZOOM } from '@plotside/core';
 import { memo, useEffect, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import {
   StyleSheet,
@@ -14,20 +14,12 @@ import {
   type GestureResponderEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { GEOJSON_SOURCE_OPTIONS, type MapSource, type MapViewProps } from '../map-view';
+import { GEOJSON_SOURCE_OPTIONS, toCameraOptions, type MapSource, type MapViewProps } from '../map-view';
 import { setTileCredentials } from './tile-credentials';
 
 /** The files that `plugins/with-map-glyphs.js` adds to the app's bundle. */
 const GLYPH_URL_TEMPLATE = 'asset://{fontstack}-{range}.pbf';
 const DRAG_THRESHOLD_DP = 10;
-
-function toViewState({ centre, zoom, bearingDeg }: MapCamera): {
-  center: LonLat;
-  zoom: number;
-  bearing: number;
-} {
-  return { center: centre, zoom, bearing: bearingDeg };
-}
 
 /** Memoised, because `GeoJSONSource` serialises its data on every render. */
 const SourceLayers = memo(function SourceLayers({ source }: { source: MapSource }): ReactElement {
@@ -43,7 +35,7 @@ const SourceLayers = memo(function SourceLayers({ source }: { source: MapSource 
 export function NativeMapView(props: MapViewProps): ReactElement {
   const { tileCredentials, cameraMove } = props;
   const [mapStyle] = useState(() => JSON.stringify({ ...props.mapStyle, glyphs: GLYPH_URL_TEMPLATE }));
-  const [initialViewState] = useState(() => toViewState(cameraMove.camera));
+  const [initialViewState] = useState(() => toCameraOptions(cameraMove.camera));
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const cameraRef = useRef<CameraRef>(null);
   const touchOrigin = useRef({ pageX: 0, pageY: 0 });
@@ -54,7 +46,7 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   useEffect(() => {
     if (!isStyleLoaded) return;
     const duration = cameraMove.durationMs;
-    cameraRef.current?.easeTo({ ...toViewState(cameraMove.camera), duration, easing: 'linear' });
+    cameraRef.current?.easeTo({ ...toCameraOptions(cameraMove.camera), duration, easing: 'linear' });
   }, [cameraMove, isStyleLoaded]);
 
   const handleTouchStart = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {

@@ -6,12 +6,12 @@ import { setTileCredentials } from './tile-credentials';
 function toPackStatus(status: OfflinePackStatus): PackStatus {
   return {
     completedRatio: status.completedResourceCount / Math.max(1, status.requiredResourceCount),
-    storedBytes: status.completedResourceSize,
+    storedBytes: status.completedTileSize,
     isComplete: status.state === 'complete',
   };
 }
 
-export function createOfflinePacks(): OfflinePacks {
+export function createNativeOfflinePacks(): OfflinePacks {
   return {
     async listPacks() {
       const packs = await OfflineManager.getPacks();

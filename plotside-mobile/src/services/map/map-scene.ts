@@ -44,7 +44,7 @@ export interface SceneContent {
 }
 
 export interface MapScene {
-  /** In drawing order. A source keeps its identity until an input that it depends on changes. */
+  /** A source keeps its identity until an input that it depends on changes. */
   computeSources(content: SceneContent): MapSource[];
 }
 
@@ -91,12 +91,12 @@ export function createMapScene(plotIndex: PlotIndex, hasImagery: boolean): MapSc
   return {
     computeSources: ({ window, getPlotFill, outlines, route, markers, position }) => [
       plotSource,
-      ...selectFillSources(window.bbox, getPlotFill),
       getRouteSource(route),
       getOutlineSource(outlines),
       getLabelSource(selectLabelSlots(window), getPlotFill),
       getMarkerSource(markers),
       getPositionSource(position),
+      ...selectFillSources(window.bbox, getPlotFill),
     ],
   };
 }
