@@ -35,5 +35,8 @@ function addIosResources(config) {
 
 /** Adds the map's glyph files where MapLibre resolves `asset://` URLs, so labels draw offline. */
 module.exports = function withMapGlyphs(config) {
-  return withXcodeProject(withDangerousMod(config, ['android', copyAndroidAssets]), addIosResources);
+  return withXcodeProject(
+    withDangerousMod(config, ['android', copyAndroidAssets]),
+    addIosResources,
+  );
 };

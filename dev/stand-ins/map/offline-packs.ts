@@ -34,10 +34,17 @@ export function createBrowserOfflinePacks(http: AxiosInstance): OfflinePacks {
 
     async function downloadPendingTiles(): Promise<void> {
       for (let url = pendingUrls.pop(); url; url = pendingUrls.pop()) {
-        const bytes = await fetchTile(http, url, { headers: createTileHeaders(url, credentials), signal });
+        const bytes = await fetchTile(http, url, {
+          headers: createTileHeaders(url, credentials),
+          signal,
+        });
         await cache.put(url, new Response(bytes));
         storedBytes += bytes.byteLength;
-        request.onProgress({ completedRatio: ++completedCount / tileCount, storedBytes, isComplete: false });
+        request.onProgress({
+          completedRatio: ++completedCount / tileCount,
+          storedBytes,
+          isComplete: false,
+        });
       }
     }
 
@@ -54,7 +61,9 @@ export function createBrowserOfflinePacks(http: AxiosInstance): OfflinePacks {
           .filter((cacheName) => cacheName.startsWith(CACHE_NAME_PREFIX))
           .map((cacheName) => caches.match(PACK_RECORD_URL, { cacheName })),
       );
-      return Promise.all(records.flatMap((record) => (record?.json() as Promise<StoredPack>) ?? []));
+      return Promise.all(
+        records.flatMap((record) => (record?.json() as Promise<StoredPack>) ?? []),
+      );
     },
     async createPack(request) {
       const id = `${CACHE_NAME_PREFIX}${crypto.randomUUID()}`;

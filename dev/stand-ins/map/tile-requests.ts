@@ -1,8 +1,13 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 import type { TileCredentials } from '@plotside/mobile/src/adapters/map-view';
 
-export function createTileHeaders(url: string, credentials: TileCredentials): Record<string, string> {
-  return url.startsWith(credentials.urlPrefix) ? { Authorization: `Bearer ${credentials.token}` } : {};
+export function createTileHeaders(
+  url: string,
+  credentials: TileCredentials,
+): Record<string, string> {
+  return url.startsWith(credentials.urlPrefix)
+    ? { Authorization: `Bearer ${credentials.token}` }
+    : {};
 }
 
 /** Returns no bytes for a tile that the imagery lacks, which MapLibre Native does not count as an error. */

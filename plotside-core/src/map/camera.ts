@@ -7,12 +7,7 @@ import {
   measurePolygon,
   type PlotIndex,
 } from '../geometry/index.ts';
-import {
-  computeZoom,
-  createScreenProjection,
-  type MapCamera,
-  type MapFrame,
-} from './viewport.ts';
+import { computeZoom, createScreenProjection, type MapCamera, type MapFrame } from './viewport.ts';
 
 /** Three 0.4 m plots across a phone need a little more than 24. */
 export const MAX_MAP_ZOOM = 25;
@@ -45,7 +40,11 @@ export interface PlotAxis {
 export function measurePlotAxis(plot: Plot): PlotAxis {
   const centre = computePolygonCentre(plot.polygon);
   const bearingDeg = measurePolygon(plot.polygon).longAxisBearingDeg;
-  const metreScale = createScreenProjection({ centre, zoom: computeZoom(centre[1], 1), bearingDeg });
+  const metreScale = createScreenProjection({
+    centre,
+    zoom: computeZoom(centre[1], 1),
+    bearingDeg,
+  });
   const bbox = computeBbox(getExteriorRing(plot.polygon).map(metreScale.toScreenPoint));
   return { centre, bearingDeg, lengthM: bbox[3] - bbox[1] };
 }
@@ -105,12 +104,15 @@ export function computeFollowCamera(
 /** Fits `plots` into the uncovered area, no closer than follow-me. Null if there are none. */
 export function computeFitCamera(context: CameraContext, plots: readonly Plot[]): MapCamera | null {
   const middlePlot = plots[plots.length >> 1];
-  const closest = middlePlot && computeFollowCamera(context, computePolygonCentre(middlePlot.polygon));
+  const closest =
+    middlePlot && computeFollowCamera(context, computePolygonCentre(middlePlot.polygon));
   if (!closest) return null;
 
   const { frame } = context;
   const { toScreenPoint, toLonLat } = createScreenProjection(closest);
-  const bbox = computeBbox(plots.flatMap((plot) => getExteriorRing(plot.polygon).map(toScreenPoint)));
+  const bbox = computeBbox(
+    plots.flatMap((plot) => getExteriorRing(plot.polygon).map(toScreenPoint)),
+  );
   const scale = Math.min(
     1,
     (frame.width - 2 * FIT_PADDING_PX) / (bbox[2] - bbox[0]),

@@ -57,5 +57,7 @@ export function computeViewBbox(camera: MapCamera, frame: MapFrame, marginPx: nu
   const { toLonLat } = createScreenProjection(camera);
   const right = frame.width / 2 + marginPx;
   const bottom = frame.height / 2 + marginPx;
-  return computeBbox([-right, right].flatMap((x) => [toLonLat([x, -bottom]), toLonLat([x, bottom])]));
+  return computeBbox(
+    [-right, right].flatMap((x) => [toLonLat([x, -bottom]), toLonLat([x, bottom])]),
+  );
 }

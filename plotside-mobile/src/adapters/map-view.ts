@@ -58,4 +58,3 @@ export function toCameraOptions({ centre, zoom, bearingDeg }: MapCamera): {
 } {
   return { center: centre, zoom, bearing: bearingDeg };
 }
-

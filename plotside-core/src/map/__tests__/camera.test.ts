@@ -28,7 +28,11 @@ function measureOnScreen(camera, plots) {
     .flatMap((plot) => plot.polygon.coordinates[0])
     .map(createScreenProjection(camera).toScreenPoint);
   const [xs, ys] = [0, 1].map((axis) => points.map((point) => point[axis]));
-  return { width: Math.max(...xs) - Math.min(...xs), top: Math.min(...ys), bottom: Math.max(...ys) };
+  return {
+    width: Math.max(...xs) - Math.min(...xs),
+    top: Math.min(...ys),
+    bottom: Math.max(...ys),
+  };
 }
 
 describe('computeFollowCamera', () => {
@@ -39,7 +43,10 @@ describe('computeFollowCamera', () => {
     [24, 172],
   ])('spans the screen with three %d m plots that lie at %d°', (widthM, bearingDeg) => {
     const plots = createGridPlots({ widthM, lengthM: widthM * 4, bearingDeg });
-    const camera = computeFollowCamera(createContext(plots), computePolygonCentre(plots[1].polygon));
+    const camera = computeFollowCamera(
+      createContext(plots),
+      computePolygonCentre(plots[1].polygon),
+    );
     expect(measureOnScreen(camera, [plots[1]]).width).toBeCloseTo(FRAME.width / 3, 0);
   });
 
@@ -79,7 +86,10 @@ describe('computeFollowCamera', () => {
 describe('computeFitCamera', () => {
   it('fits a rotated trial into the uncovered area', () => {
     const plots = createGridPlots({ rowCount: 10, rangeCount: 12, bearingDeg: 63 });
-    const { width, top, bottom } = measureOnScreen(computeFitCamera(createContext(plots), plots), plots);
+    const { width, top, bottom } = measureOnScreen(
+      computeFitCamera(createContext(plots), plots),
+      plots,
+    );
     expect(width).toBeLessThan(FRAME.width);
     expect(top).toBeCloseTo(OPEN_AREA_CENTRE_Y - 230, 0);
     expect(bottom).toBeCloseTo(OPEN_AREA_CENTRE_Y + 230, 0);
@@ -105,7 +115,9 @@ describe('computeRevealCamera', () => {
 
   it('pans to a plot near the edge, at the zoom that the user chose', () => {
     const moved = computeRevealCamera(createContext(plots, { ...camera, zoom: 21 }), plots[13]);
-    const [x] = createScreenProjection(moved).toScreenPoint(computePolygonCentre(plots[13].polygon));
+    const [x] = createScreenProjection(moved).toScreenPoint(
+      computePolygonCentre(plots[13].polygon),
+    );
     expect(moved.zoom).toBe(21);
     expect(x).toBeCloseTo(0, 2);
   });

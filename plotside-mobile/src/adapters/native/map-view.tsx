@@ -14,7 +14,12 @@ import {
   type GestureResponderEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
-import { GEOJSON_SOURCE_OPTIONS, toCameraOptions, type MapSource, type MapViewProps } from '../map-view';
+import {
+  GEOJSON_SOURCE_OPTIONS,
+  toCameraOptions,
+  type MapSource,
+  type MapViewProps,
+} from '../map-view';
 import { setTileCredentials } from './tile-credentials';
 
 /** The files that `plugins/with-map-glyphs.js` adds to the app's bundle. */
@@ -34,7 +39,9 @@ const SourceLayers = memo(function SourceLayers({ source }: { source: MapSource 
 
 export function NativeMapView(props: MapViewProps): ReactElement {
   const { tileCredentials, cameraMove } = props;
-  const [mapStyle] = useState(() => JSON.stringify({ ...props.mapStyle, glyphs: GLYPH_URL_TEMPLATE }));
+  const [mapStyle] = useState(() =>
+    JSON.stringify({ ...props.mapStyle, glyphs: GLYPH_URL_TEMPLATE }),
+  );
   const [initialViewState] = useState(() => toCameraOptions(cameraMove.camera));
   const [isStyleLoaded, setIsStyleLoaded] = useState(false);
   const cameraRef = useRef<CameraRef>(null);
@@ -46,7 +53,11 @@ export function NativeMapView(props: MapViewProps): ReactElement {
   useEffect(() => {
     if (!isStyleLoaded) return;
     const duration = cameraMove.durationMs;
-    cameraRef.current?.easeTo({ ...toCameraOptions(cameraMove.camera), duration, easing: 'linear' });
+    cameraRef.current?.easeTo({
+      ...toCameraOptions(cameraMove.camera),
+      duration,
+      easing: 'linear',
+    });
   }, [cameraMove, isStyleLoaded]);
 
   const handleTouchStart = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void => {

@@ -83,7 +83,8 @@ export function createCameraController(options: CameraControllerOptions): Camera
     if (!camera) return;
 
     const window = updateMapWindow(view?.window ?? null, camera, frame);
-    const offset = currentCamera && createScreenProjection(currentCamera).toScreenPoint(camera.centre);
+    const offset =
+      currentCamera && createScreenProjection(currentCamera).toScreenPoint(camera.centre);
     if (window === view?.window && offset && Math.hypot(...offset) < MIN_MOVE_PX) return;
     currentCamera = camera;
     isUserControlled = false;

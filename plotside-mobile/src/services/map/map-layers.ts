@@ -1,7 +1,6 @@
 import type { TargetSource } from '@plotside/core';
 import { colors, fontSizes } from '@plotside/core/tokens';
 import type { MapLayer } from '../../adapters/map-view';
-import { FONT_FAMILIES } from '../../constants/typography';
 
 type LayerOfType<Type extends MapLayer['type']> = Extract<MapLayer, { type: Type }>;
 type LayerBase = Pick<LayerOfType<'line'>, 'id' | 'source' | 'filter'>;
@@ -10,7 +9,7 @@ export const PLOT_EDGE_LAYER_ID = 'plot-edge';
 
 /** Every label is placed by the app, so MapLibre's collision detection is switched off. */
 const TEXT_LAYOUT: LayerOfType<'symbol'>['layout'] = {
-  'text-font': [FONT_FAMILIES.medium],
+  'text-font': ['GoogleSans_500Medium'],
   'text-allow-overlap': true,
   'text-ignore-placement': true,
 };
@@ -40,7 +39,10 @@ function createLineLayer(base: LayerBase, paint: LayerOfType<'line'>['paint']): 
 
 /** A line over a wider white one, which keeps it visible on dark imagery. */
 function createCasedLineLayers(base: LayerBase, paint: LayerOfType<'line'>['paint']): MapLayer[] {
-  const casingPaint = { 'line-color': colors.card, 'line-width': Number(paint?.['line-width']) + 3 };
+  const casingPaint = {
+    'line-color': colors.card,
+    'line-width': Number(paint?.['line-width']) + 3,
+  };
   return [
     createLineLayer({ ...base, id: `${base.id}-casing` }, casingPaint),
     createLineLayer(base, paint),
@@ -73,7 +75,10 @@ export function createPlotLayers(hasImagery: boolean): MapLayer[] {
     },
   );
   if (hasImagery) return [edgeLayer];
-  const baseLayer = createFillLayer({ id: 'plot-base', source: 'plots' }, { 'fill-color': colors.card });
+  const baseLayer = createFillLayer(
+    { id: 'plot-base', source: 'plots' },
+    { 'fill-color': colors.card },
+  );
   return [baseLayer, edgeLayer];
 }
 

@@ -11,7 +11,9 @@ export interface MapWindow {
 }
 
 export function containsBbox(outer: Bbox, inner: Bbox): boolean {
-  return outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3];
+  return (
+    outer[0] <= inner[0] && outer[1] <= inner[1] && outer[2] >= inner[2] && outer[3] >= inner[3]
+  );
 }
 
 function computeAngleBetween(leftDeg: number, rightDeg: number): number {
@@ -30,5 +32,7 @@ export function updateMapWindow(
     Math.abs(current.camera.zoom - camera.zoom) <= MAX_ZOOM_DRIFT &&
     computeAngleBetween(current.camera.bearingDeg, camera.bearingDeg) <= MAX_BEARING_DRIFT_DEG &&
     containsBbox(current.bbox, computeViewBbox(camera, frame, 0));
-  return isCurrentValid ? current : { camera, bbox: computeViewBbox(camera, frame, WINDOW_MARGIN_PX) };
+  return isCurrentValid
+    ? current
+    : { camera, bbox: computeViewBbox(camera, frame, WINDOW_MARGIN_PX) };
 }

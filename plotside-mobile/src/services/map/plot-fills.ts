@@ -49,7 +49,9 @@ function createFillChunk(sourceId: string, plots: readonly Plot[]): FillChunk {
       lastFills = fills;
       const features = plots.flatMap((plot, index) => {
         const fill = fills[index];
-        return fill ? createFeature(plot.polygon, { color: fill.color, opacity: fill.opacity }) : [];
+        return fill
+          ? createFeature(plot.polygon, { color: fill.color, opacity: fill.opacity })
+          : [];
       });
       source =
         features.length > 0
@@ -69,7 +71,9 @@ export function createFillSourceSelector(
 ): (bbox: Bbox, getPlotFill: GetPlotFill) => MapSource[] {
   const chunks: FillChunk[] = [];
   for (let start = 0; start < plots.length; start += CHUNK_PLOT_COUNT) {
-    chunks.push(createFillChunk(`fills-${chunks.length}`, plots.slice(start, start + CHUNK_PLOT_COUNT)));
+    chunks.push(
+      createFillChunk(`fills-${chunks.length}`, plots.slice(start, start + CHUNK_PLOT_COUNT)),
+    );
   }
   return (bbox, getPlotFill) =>
     chunks

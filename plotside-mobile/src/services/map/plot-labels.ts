@@ -93,7 +93,8 @@ function layOutText(slot: LabelSlot, mark: string): { text: string; rotationDeg:
     return { text: lines.join('\n').trim(), rotationDeg: 0 };
   }
   const shortLabel = shortenLabel(label, slot.axisCapacity - (mark ? mark.length + 1 : 0));
-  if (shortLabel) return { text: `${shortLabel} ${mark}`.trim(), rotationDeg: slot.axisRotationDeg };
+  if (shortLabel)
+    return { text: `${shortLabel} ${mark}`.trim(), rotationDeg: slot.axisRotationDeg };
   return { text: mark.length <= Math.max(1, slot.horizontalCapacity) ? mark : '', rotationDeg: 0 };
 }
 
