@@ -51,7 +51,7 @@ function decodePathParameter(segment: string): string {
     return decodeURIComponent(segment);
   } catch {
     const message = `url: Invalid percent-encoding (value: ${quoteValue(segment)})`;
-    throw new ContractError('invalid_input', message);
+    throw new ContractError('malformed_request', message);
   }
 }
 

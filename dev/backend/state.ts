@@ -1,19 +1,15 @@
 import type {
-  DeviceState,
-  EnrolmentRequest,
+  DeviceSummary,
   Member,
-  Plot,
   Revision,
   RevisionReferences,
   SampleStatus,
-  Trait,
-  Trial,
+  SampleStatusResponse,
+  TrialDetail,
 } from '@plotside/core';
 
-export interface StoredDevice extends EnrolmentRequest {
-  id: string;
+export interface StoredDevice extends DeviceSummary {
   code: string;
-  state: DeviceState;
   expiresAtMs: number;
   enrolmentSecret: string;
   token: string;
@@ -21,10 +17,6 @@ export interface StoredDevice extends EnrolmentRequest {
   /** The enrolment that approval by the same organisation retires. */
   previousDeviceId?: string;
   orgId?: string;
-  approvedAt: string | null;
-  samplePrefix?: string;
-  lastContactAt: string | null;
-  unsentEntryCount: number | null;
 }
 
 export interface StoredEntry {
@@ -34,18 +26,14 @@ export interface StoredEntry {
   sampleStatus?: SampleStatus;
 }
 
-export type EntryChange =
-  { revision: Revision } | { sampleStatus: { entryId: string; status: SampleStatus } };
+export type EntryChange = { revision: Revision } | { sampleStatus: SampleStatusResponse };
 
 export interface StoredTile {
   contentType: string;
   bytes: Uint8Array;
 }
 
-export interface StoredTrial {
-  trial: Trial;
-  plots: Plot[];
-  traits: Trait[];
+export interface StoredTrial extends TrialDetail {
   references: NonNullable<RevisionReferences['trial']>;
   /** The organisation's `trialSequence` at the trial's last change. */
   sequence: number;

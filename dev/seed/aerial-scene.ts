@@ -54,7 +54,7 @@ export function createAerialScene(layout: LayoutOptions): (acrossM: number, alon
     const coarseNoise = getNoise(acrossM / 31, alongM / 43);
     const mediumNoise = getNoise(acrossM / 1.7, alongM / 3.1);
     const fineNoise = getNoise(acrossM * 7, alongM * 6);
-    const texture = 0.2 * coarseNoise + 0.07 * mediumNoise + 0.14 * fineNoise;
+    const texture = 0.2 * coarseNoise + 0.1 * mediumNoise + 0.24 * fineNoise;
     const soil = mixColours(DRY_SOIL, MOIST_SOIL, 0.45 + texture);
     const canopyCover = 0.92 + 0.08 * Math.cos((2 * Math.PI * acrossM) / DRILL_SPACING_M);
     const distanceM = Math.max(-acrossM, acrossM - widthM, -alongM, alongM - lengthM);
@@ -84,7 +84,7 @@ export function createAerialScene(layout: LayoutOptions): (acrossM: number, alon
     if (hedgeOffsetM < 2 + 0.7 * coarseNoise + 0.5 * mediumNoise + 0.2 * fineNoise) {
       return mixColours(HEDGE, GRASS, 0.2 + 0.2 * getNoise(acrossM, alongM) + 0.15 * fineNoise);
     }
-    if (distanceM < HEADLAND_WIDTH_M + MARGIN_WIDTH_M || hedgeOffsetM < MARGIN_WIDTH_M) {
+    if (Math.min(distanceM - HEADLAND_WIDTH_M, hedgeOffsetM) < MARGIN_WIDTH_M + 2 * texture) {
       return mixColours(GRASS, DRY_SOIL, 0.25 + 1.3 * texture);
     }
     const tramlineOffsetM = acrossM - Math.round(acrossM / TRAMLINE_SPACING_M) * TRAMLINE_SPACING_M;

@@ -12,9 +12,9 @@ import jpeg from 'jpeg-js';
 import { createAerialScene, type Rgb } from './aerial-scene.ts';
 import { createFieldFrame, type LayoutOptions } from './layout-generator.ts';
 
-const MIN_ZOOM = 15;
+const MIN_ZOOM = 16;
 /** How far the imagery extends beyond the plots, like a drone survey. */
-const MARGIN_M = 40;
+const MARGIN_M = 30;
 const JPEG_QUALITY = 70;
 
 /** `getColour` takes fractions of the image's side, from its top left corner. */

@@ -3,10 +3,10 @@ import {
   isOutOfRange,
   type Member,
   type RevisionInput,
+  type TrialDetail,
 } from '@plotside/core';
 import dayjs from 'dayjs';
 import { v5 as deriveUuid } from 'uuid';
-import type { TrialDetail } from '../support/admin-client.ts';
 import { createSeededRandom } from './random.ts';
 import { SEED_VISITS } from './visits.ts';
 

@@ -14,6 +14,8 @@ export interface SeedOptions {
   apiKey: string;
   /** Where generated base maps are kept. Without it, no base map is uploaded. */
   basemapCacheDirectory?: string;
+  /** Uploads base maps and photos even if the database lists them. */
+  shouldRestoreFiles?: boolean;
   trials?: SeedTrial[];
 }
 
@@ -42,7 +44,7 @@ function renderPlotPhoto(layout: LayoutOptions): Buffer {
 
 /** Adds whatever the organisation lacks of the seed data, and changes nothing that it holds. */
 export async function seedOrganisation(options: SeedOptions): Promise<void> {
-  const { baseUrl, basemapCacheDirectory, trials = SEED_TRIALS } = options;
+  const { baseUrl, basemapCacheDirectory, shouldRestoreFiles, trials = SEED_TRIALS } = options;
   const adminClient = createAdminClient(options);
   const members = await seedMembers(adminClient);
   const storedTrialIds = new Set((await adminClient.listTrials()).map(({ id }) => id));
@@ -52,21 +54,22 @@ export async function seedOrganisation(options: SeedOptions): Promise<void> {
     const { id, layoutOptions, basemapMaxZoom } = seedTrial;
     if (!storedTrialIds.has(id)) await adminClient.publishTrial(id, createTrialInput(seedTrial));
     const detail = await adminClient.getTrial(id);
-    if (basemapCacheDirectory && basemapMaxZoom && !detail.trial.basemap) {
+    if (basemapCacheDirectory && basemapMaxZoom && (shouldRestoreFiles || !detail.trial.basemap)) {
       await adminClient.uploadBasemap(
         id,
         await loadBasemap(basemapCacheDirectory, layoutOptions, basemapMaxZoom),
       );
     }
 
-    // Their times are relative to today, so a second upload would not be a replay.
-    if ((await adminClient.listEntries(id)).length > 0) continue;
     const revisions = createSeedRevisions(detail, members);
     if (revisions.length === 0) continue;
+    const hasEntries = (await adminClient.listEntries(id)).length > 0;
+    if (hasEntries && !shouldRestoreFiles) continue;
     device ??= await enrolDevice(baseUrl, adminClient, COLLEAGUE_DEVICE_NAME);
     for (const mediaId of revisions.flatMap(({ mediaIds }) => mediaIds)) {
       await device.uploadMedia(mediaId, renderPlotPhoto(layoutOptions));
     }
-    await device.uploadRevisions(revisions);
+    // Their times are relative to today, so a second upload would not be a replay.
+    if (!hasEntries) await device.uploadRevisions(revisions);
   }
 }

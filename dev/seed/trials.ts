@@ -86,7 +86,6 @@ export const BEAN_TRIAL: SeedTrial = {
   name: 'Winter bean seed rates',
   crop: 'Faba bean',
   traits: BEAN_TRAITS,
-  basemapMaxZoom: 20,
   layoutOptions: {
     origin: [0.0871, 52.2389],
     rowCount: 12,

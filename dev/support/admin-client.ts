@@ -1,34 +1,18 @@
 import type {
-  DeviceState,
+  Basemap,
+  DeviceSummary,
   EntryPage,
   Member,
-  Plot,
   PublishTrialInput,
   PublishTrialResponse,
   Revision,
   SampleStatus,
-  Trait,
+  SampleStatusResponse,
   Trial,
+  TrialDetail,
   UpdateMemberRequest,
 } from '@plotside/core';
 import { createRequestSender } from './http-client.ts';
-
-export interface DeviceSummary {
-  id: string;
-  name: string | null;
-  platform: string | null;
-  appVersion: string | null;
-  state: DeviceState;
-  approvedAt: string | null;
-  lastContactAt: string | null;
-  unsentEntryCount: number | null;
-}
-
-export interface TrialDetail {
-  trial: Trial;
-  plots: Plot[];
-  traits: Trait[];
-}
 
 /** A client of the `/admin` routes, for Node and the browser. */
 export interface AdminClient {
@@ -42,12 +26,12 @@ export interface AdminClient {
   listTrials(): Promise<Trial[]>;
   getTrial(trialId: string): Promise<TrialDetail>;
   publishTrial(trialId: string, trial: PublishTrialInput): Promise<PublishTrialResponse>;
-  uploadBasemap(trialId: string, mbtiles: Uint8Array): Promise<unknown>;
+  uploadBasemap(trialId: string, mbtiles: Uint8Array): Promise<Basemap>;
   /** Every page of the trial's current, undeleted revisions. */
   listEntries(trialId: string): Promise<Revision[]>;
   listRevisions(entryId: string): Promise<Revision[]>;
   getMedia(mediaId: string): Promise<Uint8Array>;
-  setSampleStatus(entryId: string, status: SampleStatus): Promise<unknown>;
+  setSampleStatus(entryId: string, status: SampleStatus): Promise<SampleStatusResponse>;
 }
 
 function getTrialPath(trialId: string): string {

@@ -3,13 +3,14 @@ import {
   DEVICE_CODE_ALPHABET,
   DEVICE_CODE_LENGTH,
   deviceCodeRequestSchema,
+  deviceSummarySchema,
   ENROLMENT_LIFETIME_MS,
   enrolmentRequestSchema,
   formatTimestamp,
   type DeviceStatus,
+  type DeviceSummary,
   type EnrolmentResponse,
 } from '@plotside/core';
-import type { DeviceSummary } from '../../support/admin-client.ts';
 import {
   authenticateAdmin,
   authenticateDevice,
@@ -22,6 +23,7 @@ import {
 import type { StoredDevice } from '../state.ts';
 
 const SAMPLE_PREFIX_LENGTH = 4;
+const ACTOR_NAME = 'API key';
 
 function createUniqueCode(
   context: RouteContext,
@@ -42,16 +44,17 @@ function assertNotExpired({ state, expiresAtMs }: StoredDevice, nowMs: number): 
 }
 
 function summariseDevice(device: StoredDevice): DeviceSummary {
-  const { id, state, approvedAt, lastContactAt, unsentEntryCount } = device;
-  const { name = null, platform = null, appVersion = null } = device;
-  return { id, name, platform, appVersion, state, approvedAt, lastContactAt, unsentEntryCount };
+  return deviceSummarySchema.parse(device);
 }
 
 function createEnrolment(context: RouteContext): EnrolmentResponse {
   const { devices } = context.state;
+  const request = parseBody(enrolmentRequestSchema, context);
   const device: StoredDevice = {
-    ...parseBody(enrolmentRequestSchema, context),
     id: context.createId(),
+    name: request.name ?? null,
+    platform: request.platform ?? null,
+    appVersion: request.appVersion ?? null,
     code: createUniqueCode(context, 'code', DEVICE_CODE_LENGTH),
     state: 'pending',
     expiresAtMs: context.nowMs + ENROLMENT_LIFETIME_MS,
@@ -59,7 +62,12 @@ function createEnrolment(context: RouteContext): EnrolmentResponse {
     token: context.createId(),
     isTokenUsed: false,
     previousDeviceId: devices.find(({ token }) => token === context.credential)?.id,
+    samplePrefix: null,
+    createdAt: formatTimestamp(context.nowMs),
     approvedAt: null,
+    approvedBy: null,
+    revokedAt: null,
+    revokedBy: null,
     lastContactAt: null,
     unsentEntryCount: null,
   };
@@ -106,14 +114,17 @@ function approveDevice(context: RouteContext): DeviceSummary {
   const device = claimPendingDevice(context);
   device.state = 'approved';
   device.approvedAt = formatTimestamp(context.nowMs);
+  device.approvedBy = ACTOR_NAME;
   device.samplePrefix = createUniqueCode(context, 'samplePrefix', SAMPLE_PREFIX_LENGTH);
   const previousDevice = listDevices(context).find(({ id }) => id === device.previousDeviceId);
-  if (previousDevice) revokeDevice(previousDevice);
+  if (previousDevice) revokeDevice(context, previousDevice);
   return summariseDevice(device);
 }
 
-function revokeDevice(device: StoredDevice): DeviceSummary {
+function revokeDevice({ nowMs }: RouteContext, device: StoredDevice): DeviceSummary {
   device.state = 'revoked';
+  device.revokedAt ??= formatTimestamp(nowMs);
+  device.revokedBy = ACTOR_NAME;
   return summariseDevice(device);
 }
 
@@ -134,13 +145,14 @@ export const DEVICE_ROUTES: Route[] = [
   {
     method: 'POST',
     path: '/admin/devices/deny',
-    handle: (context) => revokeDevice(claimPendingDevice(context)),
+    handle: (context) => revokeDevice(context, claimPendingDevice(context)),
   },
   {
     method: 'POST',
     path: '/admin/devices/{id}/revoke',
     handle: (context, id) =>
       revokeDevice(
+        context,
         listDevices(context).find((device) => device.id === id) ??
           throwNotFound('id', 'device', id),
       ),

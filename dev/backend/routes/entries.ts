@@ -2,18 +2,19 @@ import {
   batchRequestSchema,
   compareRevisions,
   ContractError,
+  createRejectedResult,
   entrySyncQuerySchema,
   getRevisionKey,
   parseInput,
   revisionSchema,
   sampleStatusRequestSchema,
-  timestampSchema,
   validateRevision,
   type BatchResult,
   type EntryPage,
   type EntrySyncPage,
   type Revision,
   type RevisionIdentity,
+  type SampleStatusResponse,
 } from '@plotside/core';
 import {
   authenticateAdmin,
@@ -61,17 +62,6 @@ function storeRevision(organisation: StoredOrganisation, revision: Revision): Re
     trial.entries.push(newEntry);
   }
   return identity;
-}
-
-export function createRejectedResult(item: unknown, error: ContractError): BatchResult {
-  const { id, revision, revisedAt, recordedAt } = Object(item) as Record<string, unknown>;
-  return {
-    id: typeof id === 'string' ? id : null,
-    revision: typeof revision === 'number' ? revision : null,
-    revisedAt: timestampSchema.safeParse(revisedAt ?? recordedAt).data ?? null,
-    status: 'rejected',
-    ...error.toJSON(),
-  };
 }
 
 function storeBatchItem(organisation: StoredOrganisation, item: unknown): BatchResult {
@@ -123,10 +113,7 @@ function getCurrentEntryPage(context: RouteContext, trialId: string): EntryPage 
   };
 }
 
-function setSampleStatus(
-  context: RouteContext,
-  entryId: string,
-): EntrySyncPage['sampleStatuses'][number] {
+function setSampleStatus(context: RouteContext, entryId: string): SampleStatusResponse {
   const organisation = authenticateAdmin(context);
   const { status } = parseBody(sampleStatusRequestSchema, context);
   const entry = organisation.entries.get(entryId.toLowerCase());

@@ -1,9 +1,9 @@
 import {
   ContractError,
   MAX_MEDIA_BYTES,
-  mediaResponseSchema,
   parseInput,
   quoteValue,
+  uuidSchema,
   type MediaResponse,
 } from '@plotside/core';
 import {
@@ -18,7 +18,6 @@ import type { StoredOrganisation } from '../state.ts';
 
 const JPEG_CONTENT_TYPE = 'image/jpeg';
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
-const pathParametersSchema = mediaResponseSchema.pick({ id: true });
 
 function readJpeg({ body, contentType }: RouteContext): Uint8Array {
   const isJpeg =
@@ -33,7 +32,7 @@ function readJpeg({ body, contentType }: RouteContext): Uint8Array {
 
 function storeMedia(context: RouteContext, pathId: string): MediaResponse {
   const { organisation } = authenticateDevice(context);
-  const { id } = parseInput(pathParametersSchema, { id: pathId });
+  const id = parseInput(uuidSchema, pathId, 'id');
   const bytes = readJpeg(context);
   const storedBytes = organisation.media.get(id);
   if (storedBytes && Buffer.compare(storedBytes, bytes) !== 0) {
@@ -47,7 +46,7 @@ function storeMedia(context: RouteContext, pathId: string): MediaResponse {
 }
 
 function getMedia({ media }: StoredOrganisation, pathId: string): BinaryBody {
-  const { id } = parseInput(pathParametersSchema, { id: pathId });
+  const id = parseInput(uuidSchema, pathId, 'id');
   return new BinaryBody(JPEG_CONTENT_TYPE, media.get(id) ?? throwNotFound('id', 'media', id));
 }
 

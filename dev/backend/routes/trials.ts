@@ -1,8 +1,8 @@
 import {
   formatTimestamp,
+  idSchema,
   parseInput,
   publishTrialRequestSchema,
-  trialSchema,
   trialSyncQuerySchema,
   type PublishTrialResponse,
   type TrialSyncPage,
@@ -18,11 +18,9 @@ import {
   type RouteContext,
 } from '../route.ts';
 
-const pathParametersSchema = trialSchema.pick({ id: true });
-
 function publishTrial(context: RouteContext, pathId: string): PublishTrialResponse {
   const organisation = authenticateAdmin(context);
-  const { id } = parseInput(pathParametersSchema, { id: pathId });
+  const id = parseInput(idSchema, pathId, 'id');
   const previous = organisation.trials.get(id);
   const { trial, plots, traits, warnings } = planTrialPublication({
     orgId: organisation.id,
