@@ -43,7 +43,12 @@ export function createPositionFixture(secureStorage = createMemorySecureStorage(
   };
   adapters.bluetooth.store.setState({ permission: 'granted' });
   const services = createPositionServices(adapters);
-  let storedChecks = {};
+  const storedValues = new Map();
+  const preferences = {
+    getValue: ({ key, schema, defaultValue }) =>
+      schema.parse(storedValues.get(key.join()) ?? defaultValue),
+    setValue: async ({ key }, value) => storedValues.set(key.join(), value),
+  };
 
   return {
     ...adapters,
@@ -65,13 +70,9 @@ export function createPositionFixture(secureStorage = createMemorySecureStorage(
       const trialPosition = createTrialPositionService({
         clock,
         position: services.position,
-        plotIndex: createPlotIndex(plots),
-        layoutVersion: 'first',
-        initialChecks: storedChecks,
-        writeChecks: async (checks) => {
-          storedChecks = checks;
-        },
-        ...overrides,
+        preferences,
+        trial: { id: 'wheat', layoutVersion: 'first', ...overrides },
+        getPlotIndex: () => createPlotIndex(plots),
       });
       trialPosition.start();
       return trialPosition;

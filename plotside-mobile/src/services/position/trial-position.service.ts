@@ -8,20 +8,21 @@ import {
   type Plot,
   type PlotIndex,
   type TrackedFix,
+  type Trial,
   type WrongPlotWarning,
 } from '@plotside/core';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock } from '../../adapters/clock';
 import type { Unsubscribe } from '../../types/subscription';
+import type { Preference, PreferenceService } from '../preference.service';
 import type { PositionService } from './position.service';
 
 /** A trial's position checks by receiver id. `offset` is null if none was applied. */
-export const positionChecksSchema = z.record(
+const positionChecksSchema = z.record(
   z.string(),
   z.object({ layoutVersion: z.string(), offset: z.tuple([z.number(), z.number()]).nullable() }),
 );
-export type PositionChecks = z.output<typeof positionChecksSchema>;
 
 export interface TrialPositionState {
   /** The best source's fix, shifted by `offset`. */
@@ -41,16 +42,16 @@ export interface TrialPositionService {
   start(): Unsubscribe;
   checkTargetPlot(targetPlot: Plot): WrongPlotWarning | null;
   /** A null `offset` ends the offer of a check, and removes any applied offset. */
-  savePositionCheck(receiverId: string, offset: LocalPoint | null): Promise<void>;
+  savePositionCheck(receiverId: string, offset: LocalPoint | null): void;
 }
 
 export interface TrialPositionOptions {
   clock: Clock;
   position: PositionService;
-  plotIndex: PlotIndex;
-  layoutVersion: string;
-  initialChecks: PositionChecks;
-  writeChecks(checks: PositionChecks): Promise<void>;
+  preferences: Pick<PreferenceService, 'getValue' | 'setValue'>;
+  trial: Pick<Trial, 'id' | 'layoutVersion'>;
+  /** Not called before the first fix, so that opening a trial does not wait for the index. */
+  getPlotIndex(): PlotIndex;
 }
 
 const NO_FIX_STATE: TrialPositionState = {
@@ -62,17 +63,23 @@ const NO_FIX_STATE: TrialPositionState = {
 };
 
 export function createTrialPositionService(options: TrialPositionOptions): TrialPositionService {
-  const { clock, position, plotIndex, layoutVersion } = options;
-  let checks = options.initialChecks;
+  const { clock, position, preferences, getPlotIndex } = options;
+  const { id: trialId, layoutVersion } = options.trial;
+  const checksPreference: Preference<z.output<typeof positionChecksSchema>> = {
+    key: ['position-checks', trialId],
+    schema: positionChecksSchema,
+    defaultValue: {},
+  };
 
   function computeState(): TrialPositionState {
     const rawFix = position.store.getState().fix;
     if (!rawFix) return NO_FIX_STATE;
+    const checks = preferences.getValue(checksPreference);
     const storedCheck = rawFix.source === 'external' ? checks[rawFix.receiverId] : undefined;
     const check = storedCheck?.layoutVersion === layoutVersion ? storedCheck : undefined;
     const offset = check?.offset ?? null;
     const fix = offset ? applyOffset(rawFix, offset) : rawFix;
-    const proposal = proposePlot(plotIndex, addFixAge(fix, clock.getMonotonicMs()));
+    const proposal = proposePlot(getPlotIndex(), addFixAge(fix, clock.getMonotonicMs()));
     return {
       fix,
       offset,
@@ -94,12 +101,15 @@ export function createTrialPositionService(options: TrialPositionOptions): Trial
     },
     checkTargetPlot(targetPlot) {
       const { fix } = store.getState();
-      return fix && detectWrongPlot(plotIndex, addFixAge(fix, clock.getMonotonicMs()), targetPlot);
+      return (
+        fix && detectWrongPlot(getPlotIndex(), addFixAge(fix, clock.getMonotonicMs()), targetPlot)
+      );
     },
-    async savePositionCheck(receiverId, offset) {
-      const updatedChecks = { ...checks, [receiverId]: { layoutVersion, offset } };
-      await options.writeChecks(updatedChecks);
-      checks = updatedChecks;
+    savePositionCheck(receiverId, offset) {
+      void preferences.setValue(checksPreference, {
+        ...preferences.getValue(checksPreference),
+        [receiverId]: { layoutVersion, offset },
+      });
       updateState();
     },
   };
