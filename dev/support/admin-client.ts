@@ -12,6 +12,7 @@ import type {
   TrialDetail,
   UpdateMemberRequest,
 } from '@plotside/core';
+import type { AxiosAdapter } from 'axios';
 import { createRequestSender } from './http-client.ts';
 
 /** A client of the `/admin` routes, for Node and the browser. */
@@ -38,14 +39,15 @@ function getTrialPath(trialId: string): string {
   return `/admin/trials/${encodeURIComponent(trialId)}`;
 }
 
-export function createAdminClient({
-  baseUrl,
-  apiKey,
-}: {
+export interface AdminClientOptions {
   baseUrl: string;
   apiKey: string;
-}): AdminClient {
-  const sendRequest = createRequestSender(baseUrl, apiKey);
+  /** Replaces the network, as for calls to the stand-in backend in the same process. */
+  adapter?: AxiosAdapter;
+}
+
+export function createAdminClient({ baseUrl, apiKey, adapter }: AdminClientOptions): AdminClient {
+  const sendRequest = createRequestSender(baseUrl, apiKey, adapter);
   const getList = async <Item>(url: string, field: string): Promise<Item[]> =>
     (await sendRequest<Record<string, Item[]>>('GET', url))[field]!;
 

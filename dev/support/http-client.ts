@@ -1,5 +1,10 @@
 import { ContractError, errorResponseSchema, isErrorCode } from '@plotside/core';
-import axios, { isAxiosError, type AxiosRequestConfig, type Method } from 'axios';
+import axios, {
+  isAxiosError,
+  type AxiosAdapter,
+  type AxiosRequestConfig,
+  type Method,
+} from 'axios';
 
 export type SendRequest = <Body>(
   method: Method,
@@ -8,9 +13,14 @@ export type SendRequest = <Body>(
 ) => Promise<Body>;
 
 /** The function resolves to the response body, and rejects API errors as `ContractError`. */
-export function createRequestSender(baseUrl: string, credential?: string): SendRequest {
+export function createRequestSender(
+  baseUrl: string,
+  credential?: string,
+  adapter?: AxiosAdapter,
+): SendRequest {
   const client = axios.create({
     baseURL: baseUrl,
+    adapter,
     headers: credential ? { Authorization: `Bearer ${credential}` } : {},
     // Dev servers are local, so `HTTP_PROXY` must not apply.
     proxy: false,
