@@ -54,3 +54,18 @@ export const shadows = {
   card: '0 2px 12px rgba(15, 23, 42, 0.04)',
   floating: '0 4px 24px rgba(15, 23, 42, 0.08)',
 } as const;
+
+/** The logo: three plots, with the recorder in the middle one. Fill it by the even-odd rule. */
+export const BRAND_MARK = {
+  viewBox: '0 0 48 48',
+  paths: [
+    {
+      d: 'M4 9h6a3 3 0 0 1 3 3v24a3 3 0 0 1-3 3H4a3 3 0 0 1-3-3V12a3 3 0 0 1 3-3zm34 0h6a3 3 0 0 1 3 3v24a3 3 0 0 1-3 3h-6a3 3 0 0 1-3-3V12a3 3 0 0 1 3-3z',
+      opacity: 0.5,
+    },
+    {
+      d: 'M20 2h8a4 4 0 0 1 4 4v36a4 4 0 0 1-4 4h-8a4 4 0 0 1-4-4V6a4 4 0 0 1 4-4zm4 27a4.5 4.5 0 1 0 0 9a4.5 4.5 0 0 0 0-9z',
+      opacity: 1,
+    },
+  ],
+} as const;

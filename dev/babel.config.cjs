@@ -1,0 +1,1 @@
+module.exports = require('../plotside-mobile/babel.config.js');

@@ -1,0 +1,84 @@
+import type { AppAdapters } from '@plotside/mobile/src/adapters/app-adapters';
+import { createNativeClock } from '@plotside/mobile/src/adapters/native/clock';
+import { createNativeImageEncoder } from '@plotside/mobile/src/adapters/native/image-encoder';
+import { createNativeRandom } from '@plotside/mobile/src/adapters/native/random';
+import { createNativeSqlite } from '@plotside/mobile/src/adapters/native/sqlite';
+import { version } from './package.json';
+import { createSimulatedCamera, type SimulatedCamera } from './stand-ins/camera.ts';
+import { createBrowserMediaFiles } from './stand-ins/media-files.ts';
+import { createSimulatedNetwork } from './stand-ins/network.ts';
+import { persistState } from './stand-ins/persist-state.ts';
+import {
+  createSimulatedBluetooth,
+  createSimulatedLocation,
+  createSimulatedPosition,
+  type SimulatedBluetooth,
+  type SimulatedLocation,
+  type SimulatedPosition,
+} from './stand-ins/position/index.ts';
+import { createSimulatedPhone, type SimulatedPhone } from './stand-ins/simulated-phone.ts';
+import { createBrowserSecureStorage, createSimulatedSqlite } from './stand-ins/storage.ts';
+import {
+  createConsoleCrashReporter,
+  createSimulatedClock,
+  createSimulatedHaptics,
+  createSimulatedLifecycle,
+} from './stand-ins/system.ts';
+
+/** The stand-ins' state, which the control panel and the browser tests change. */
+export interface StandInStores {
+  bluetooth: SimulatedBluetooth['store'];
+  camera: SimulatedCamera['store'];
+  location: SimulatedLocation['store'];
+  phone: SimulatedPhone;
+  position: SimulatedPosition;
+}
+
+/** Uses each native adapter whose library also runs in a browser, and stand-ins for the rest. */
+export function createBrowserAdapters(backendUrl: string): {
+  adapters: AppAdapters;
+  stores: StandInStores;
+} {
+  const phone = createSimulatedPhone();
+  const clock = createSimulatedClock(phone, createNativeClock());
+  const { http, connectivity } = createSimulatedNetwork(phone, backendUrl);
+  const position = createSimulatedPosition();
+  const bluetooth = createSimulatedBluetooth(clock, position);
+  const camera = createSimulatedCamera(phone);
+  const location = createSimulatedLocation(clock, position);
+  // Accurate enough to propose the 3 m plots of the first seeded trial.
+  location.store.setState({ accuracyM: 1 });
+
+  persistState('bluetooth', bluetooth.store, ['permission']);
+  persistState('camera', camera.store, ['permission', 'hasPendingPhoto']);
+  persistState('location', location.store, ['permission', 'accuracyM']);
+  persistState('phone', phone, ['isAirplaneMode', 'clockOffsetMs']);
+  persistState('position', position, ['point']);
+
+  return {
+    stores: {
+      bluetooth: bluetooth.store,
+      camera: camera.store,
+      location: location.store,
+      phone,
+      position,
+    },
+    adapters: {
+      bluetooth,
+      camera,
+      clock,
+      connectivity,
+      crashReporter: createConsoleCrashReporter(),
+      deviceInfo: { name: 'Browser phone', platform: 'web', appVersion: version },
+      haptics: createSimulatedHaptics(phone),
+      http,
+      imageEncoder: createNativeImageEncoder(),
+      lifecycle: createSimulatedLifecycle(phone),
+      location,
+      mediaFiles: createBrowserMediaFiles(phone, http),
+      random: createNativeRandom(),
+      secureStorage: createBrowserSecureStorage(),
+      sqlite: createSimulatedSqlite(phone, createNativeSqlite()),
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import '@expo/metro-runtime';
+import { createApp } from '@plotside/mobile/src/create-app';
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import { createBrowserAdapters, type StandInStores } from './browser-adapters.ts';
+import { renderControlPanel } from './panel/ControlPanel.tsx';
+import type { DevState } from './server/dev-state.ts';
+import { preparePhoneStorage } from './stand-ins/storage.ts';
+
+declare global {
+  /** Set by the browser tests and benchmarks before the page loads. */
+  var devOptions: { backendUrl: string; isPanelHidden: boolean } | undefined;
+  var standInStores: StandInStores;
+}
+
+async function startBrowserPhone(): Promise<void> {
+  const backendUrl = globalThis.devOptions?.backendUrl ?? process.env.EXPO_PUBLIC_BACKEND_URL!;
+  const { data: devState } = await axios.get<DevState>(`${backendUrl}/dev/state`);
+  await preparePhoneStorage(devState.instanceId);
+
+  const { adapters, stores } = createBrowserAdapters(backendUrl);
+  globalThis.standInStores = stores;
+  if (!globalThis.devOptions?.isPanelHidden) {
+    renderControlPanel({ backendUrl, devState, stores, phoneHttp: adapters.http });
+  }
+  registerRootComponent(createApp(adapters));
+}
+
+void startBrowserPhone();

@@ -1,0 +1,3 @@
+import appConfig from '../plotside-mobile/tailwind.config';
+
+export default { ...appConfig, content: [...appConfig.content, './panel/**/*.tsx'] };

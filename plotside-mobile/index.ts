@@ -1,0 +1,38 @@
+import '@expo/metro-runtime';
+import axios from 'axios';
+import { registerRootComponent } from 'expo';
+import { createNativeBluetooth } from './src/adapters/native/bluetooth';
+import { createNativeCamera } from './src/adapters/native/camera';
+import { createNativeClock } from './src/adapters/native/clock';
+import { createNativeConnectivity } from './src/adapters/native/connectivity';
+import { createNativeCrashReporter } from './src/adapters/native/crash-reporter';
+import { getNativeDeviceInfo } from './src/adapters/native/device-info';
+import { createNativeHaptics } from './src/adapters/native/haptics';
+import { createNativeImageEncoder } from './src/adapters/native/image-encoder';
+import { createNativeLifecycle } from './src/adapters/native/lifecycle';
+import { createNativeLocation } from './src/adapters/native/location';
+import { createNativeMediaFiles } from './src/adapters/native/media-files';
+import { createNativeRandom } from './src/adapters/native/random';
+import { createNativeSecureStorage } from './src/adapters/native/secure-storage';
+import { createNativeSqlite } from './src/adapters/native/sqlite';
+import { createApp } from './src/create-app';
+
+registerRootComponent(
+  createApp({
+    bluetooth: createNativeBluetooth(),
+    camera: createNativeCamera(),
+    clock: createNativeClock(),
+    connectivity: createNativeConnectivity(),
+    crashReporter: createNativeCrashReporter(),
+    deviceInfo: getNativeDeviceInfo(),
+    haptics: createNativeHaptics(),
+    http: axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL }),
+    imageEncoder: createNativeImageEncoder(),
+    lifecycle: createNativeLifecycle(),
+    location: createNativeLocation(),
+    mediaFiles: createNativeMediaFiles(),
+    random: createNativeRandom(),
+    secureStorage: createNativeSecureStorage(),
+    sqlite: createNativeSqlite(),
+  }),
+);

@@ -1,0 +1,35 @@
+import type { AxiosInstance } from 'axios';
+import type { Bluetooth } from './bluetooth';
+import type { Camera } from './camera';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crash-reporter';
+import type { DeviceInfo } from './device-info';
+import type { Haptics } from './haptics';
+import type { ImageEncoder } from './image-encoder';
+import type { AppLifecycle } from './lifecycle';
+import type { LocationProvider } from './location';
+import type { MediaFiles } from './media-files';
+import type { RandomSource } from './random';
+import type { SecureStorage } from './secure-storage';
+import type { SqliteDriver } from './sqlite';
+
+/** Everything that an entry point hands to `createApp`. */
+export interface AppAdapters {
+  bluetooth: Bluetooth;
+  camera: Camera;
+  clock: Clock;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  deviceInfo: DeviceInfo;
+  haptics: Haptics;
+  /** Its `baseURL` is the API's address. */
+  http: AxiosInstance;
+  imageEncoder: ImageEncoder;
+  lifecycle: AppLifecycle;
+  location: LocationProvider;
+  mediaFiles: MediaFiles;
+  random: RandomSource;
+  secureStorage: SecureStorage;
+  sqlite: SqliteDriver;
+}

@@ -1,0 +1,1 @@
+export { AddRecorderScreen as default } from '../../../components/recorders/AddRecorderScreen';

@@ -1,0 +1,1 @@
+export { RecorderSelectScreen as default } from '../../../components/recorders/RecorderSelectScreen';

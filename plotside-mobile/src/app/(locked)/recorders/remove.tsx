@@ -1,0 +1,1 @@
+export { RemoveRecorderScreen as default } from '../../../components/recorders/RemoveRecorderScreen';

@@ -1,0 +1,1 @@
+export { DeviceRemovedScreen as default } from '../../components/enrolment/DeviceRemovedScreen';

@@ -1,0 +1,1 @@
+export { EnrolmentScreen as default } from '../../components/enrolment/EnrolmentScreen';

@@ -1,0 +1,1 @@
+export { TrialListScreen as default } from '../../components/trials/TrialListScreen';

@@ -1,0 +1,38 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { commonStrings } from '../../constants/strings/common';
+import { AppText } from './AppText';
+import { RoundButton } from './RoundButton';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows the back button. */
+  onBack?(): void;
+  trailing?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  onBack,
+  trailing,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <View className="min-h-16 flex-row items-center gap-3 px-page py-2">
+      {onBack && <RoundButton icon={ChevronLeft} label={commonStrings.back} onPress={onBack} />}
+      <View className="flex-1">
+        <AppText role="heading" size={onBack ? 'title' : 'heading'} weight="bold" numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText size="footnote" tone="secondary" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+    </View>
+  );
+}
