@@ -4,7 +4,13 @@ export * from './position-dwell.ts';
 export * from './progress.ts';
 export * from './rounds.ts';
 export * from './session.ts';
-export { findPreviousStep, reconcileSession, startSession } from './session-navigation.ts';
+export {
+  findPreviousStep,
+  reconcileSession,
+  restoreSession,
+  resumeAfterShift,
+  startSession,
+} from './session-navigation.ts';
 export * from './session-state.ts';
 export * from './shift.ts';
 export * from './walking-order.ts';

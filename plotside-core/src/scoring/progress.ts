@@ -15,8 +15,8 @@ export interface PlotFinding {
 
 export interface TraitProgress {
   plotCount: number;
-  /** Plots with at least one value or missing reason in the round. */
-  visitedCount: number;
+  /** The plots that are neither missed nor incomplete. */
+  completeCount: number;
   findings: Record<FindingKind, PlotFinding[]>;
 }
 
@@ -54,5 +54,6 @@ export function computeProgress(
     if (status === 'unscorable') addFinding('unscorable', plot, observations);
   }
   const plotCount = activePlots.length;
-  return { plotCount, visitedCount: plotCount - findings.missed.length, findings };
+  const completeCount = plotCount - findings.missed.length - findings.incomplete.length;
+  return { plotCount, completeCount, findings };
 }

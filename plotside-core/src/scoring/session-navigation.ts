@@ -150,11 +150,15 @@ export function findPreviousStep(
   return plotId ? getLastStep(context.items.at(-1)!, plotId) : null;
 }
 
-/** Starts at the head of the route, or at the position. Earlier steps can still be undone. */
-export function startSession(previous: ScoringSession, context: ScoringContext): ScoringSession {
+/** Starts at `plotId`, or at the position. Earlier steps can still be undone. */
+export function startSession(
+  previous: ScoringSession,
+  context: ScoringContext,
+  plotId = context.route.plots[0]?.id,
+): ScoringSession {
   const session: ScoringSession = {
     ...previous,
-    step: findStepOnRoute(context, context.route.plots[0]?.id),
+    step: findStepOnRoute(context, plotId),
     source: 'order',
     isTurnPending: false,
     isTargetFrozen: false,
@@ -184,4 +188,29 @@ export function reconcileSession(session: ScoringSession, context: ScoringContex
   }
   const restarted = startSession(pruned, context);
   return { ...restarted, isTurnPending: !context.isFollowingPosition && restarted.step !== null };
+}
+
+/** A stored session without what held only for its process. A new day also asks for the plot. */
+export function restoreSession(stored: ScoringSession, isNewDay: boolean): ScoringSession {
+  const session = { ...stored, positionPlotId: null, lastTap: null };
+  return isNewDay ? { ...session, history: [], isTurnPending: stored.step !== null } : session;
+}
+
+/** Asks about the plot after `lastPlotId`. The steps that Undo knew are on other plots now. */
+export function resumeAfterShift(
+  session: ScoringSession,
+  context: ScoringContext,
+  lastPlotId: string,
+): ScoringSession {
+  const step = findStepOnRoute(context, context.route.getNeighbour(lastPlotId, 1)?.id);
+  const isTurnPending = step !== null;
+  return {
+    ...session,
+    step,
+    source: 'order',
+    isTurnPending,
+    typedText: '',
+    lastPlotId,
+    history: [],
+  };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { entryValueSchema, type Trait } from '../contract/index.ts';
+import type { Observation } from '../entries/index.ts';
 import type { PlotSummary } from './plot-summary.ts';
 import type { WalkingRoute } from './walking-route.ts';
 
@@ -65,6 +66,8 @@ export interface TraitItem {
   key: string;
   kind: 'measurement';
   trait: Trait;
+  /** The plot's values from every round, oldest first. */
+  getObservations(plotId: string): readonly Observation[];
   /** The plot's values in the trait's current round. */
   getSummary(plotId: string): PlotSummary;
 }

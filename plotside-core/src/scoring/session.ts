@@ -27,7 +27,9 @@ export type ScoringInput =
   | { type: 'key'; key: KeypadKey }
   | { type: 'value'; value: EntryValue }
   | { type: 'missing'; missingReason: string }
-  | { type: 'submit' | 'skip' | 'previous' | 'undo' | 'confirm-turn' };
+  | { type: 'submit' | 'skip' | 'previous' | 'undo' | 'confirm-turn' }
+  /** Any other button that the keys replace. It only arms the double-tap guard. */
+  | { type: 'reveal-keys' };
 
 export type ScoringEvent =
   | (ScoringInput & { tapAtMs: number })
@@ -102,8 +104,8 @@ function undoLastStep(session: ScoringSession, context: ScoringContext): Scoring
   if (item?.kind === 'measurement') {
     // An entry that was edited, moved or deleted elsewhere since then is left as it is.
     const isUnchanged = item
-      .getSummary(step.plotId)
-      .observations.some((other) => other.entryId === entryId && other.value === reading?.value);
+      .getObservations(step.plotId)
+      .some((other) => other.entryId === entryId && other.value === reading?.value);
     if (!isUnchanged) return { session: undone };
     if (replacedReading) {
       return {
@@ -137,6 +139,8 @@ function applyEvent(
   switch (event.type) {
     case 'position':
       return { session: followPosition({ ...session, positionPlotId: event.plotId }, context) };
+    case 'reveal-keys':
+      return { session };
     case 'confirm-turn':
       return { session: { ...session, isTurnPending: false } };
     case 'undo':
