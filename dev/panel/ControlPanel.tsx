@@ -12,6 +12,7 @@ import { NetworkControls } from './NetworkControls.tsx';
 import { PermissionControls } from './PermissionControls.tsx';
 import { PhoneControls } from './PhoneControls.tsx';
 import { PositionControls } from './PositionControls.tsx';
+import { ReceiverControls } from './ReceiverControls.tsx';
 
 interface ControlPanelOptions {
   backendUrl: string;
@@ -39,6 +40,7 @@ export function renderControlPanel({
         <PositionControls admin={admin} stores={stores} />
         <NetworkControls backendUrl={backendUrl} initialFaults={devState.faults} stores={stores} />
         <PhoneControls stores={stores} />
+        <ReceiverControls stores={stores} />
         <PermissionControls stores={stores} />
       </div>
     </QueryClientProvider>,

@@ -11,6 +11,8 @@ import type { FixMode } from './fix-quality.ts';
 /** Two corners must give offsets this close to each other. */
 export const MAX_OFFSET_DISAGREEMENT_M = 0.2;
 
+/** An offset below this is within the error of holding an antenna over a stake. */
+const NEGLIGIBLE_OFFSET_M = 0.1;
 const MIN_CORNER_SEPARATION_M = 20;
 const CORNER_SEARCH_PLOT_COUNT = 16;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
@@ -29,11 +31,18 @@ export interface CornerMeasurement {
   fixMode: FixMode;
 }
 
-export type PositionCheckResult =
-  | { status: 'agreed'; offset: LocalPoint; disagreementM: number }
-  | { status: 'disagreed'; disagreementM: number }
-  | { status: 'not-rtk' }
-  | { status: 'too-close' };
+export type PositionCheck =
+  | { status: 'awaiting-first' }
+  | { status: 'awaiting-second'; first: CornerMeasurement }
+  /** The first corner shows that no offset is needed. */
+  | { status: 'matched'; first: CornerMeasurement }
+  | { status: 'agreed'; first: CornerMeasurement; second: CornerMeasurement; offset: LocalPoint }
+  | {
+      status: 'disagreed';
+      first: CornerMeasurement;
+      second: CornerMeasurement;
+      disagreementM: number;
+    };
 
 /** The nearest corner of the plot that contains `point` or, in an alley, of any plot. */
 export function findNearestCorner(plotIndex: PlotIndex, point: LonLat): PlotCorner | null {
@@ -62,24 +71,38 @@ export function computeMinCornerSeparationM([west, south, east, north]: Bbox): n
   return Math.min(MIN_CORNER_SEPARATION_M, computeDistanceM([west, south], [east, north]) / 2);
 }
 
-export function areCornersDistant(first: PlotCorner, second: PlotCorner, trialBbox: Bbox): boolean {
-  return computeDistanceM(first.point, second.point) >= computeMinCornerSeparationM(trialBbox);
+/** Returns the reason why `measurement` cannot be the next one of `check`, if any. */
+export function findMeasurementProblem(
+  check: PositionCheck,
+  measurement: CornerMeasurement,
+  trialBbox: Bbox,
+): 'not-rtk' | 'too-close' | null {
+  if (measurement.fixMode !== 'rtk-fix') return 'not-rtk';
+  if (check.status !== 'awaiting-second') return null;
+  const separationM = computeDistanceM(check.first.corner.point, measurement.corner.point);
+  return separationM < computeMinCornerSeparationM(trialBbox) ? 'too-close' : null;
 }
 
-/** An offset may be applied only if RTK fixes on two distant corners agree. It is their mean. */
-export function evaluatePositionCheck(
-  first: CornerMeasurement,
-  second: CornerMeasurement,
+/** An offset results only if RTK fixes on two distant corners agree. It is their mean. */
+export function addCornerMeasurement(
+  check: PositionCheck,
+  measurement: CornerMeasurement,
   trialBbox: Bbox,
-): PositionCheckResult {
-  if (first.fixMode !== 'rtk-fix' || second.fixMode !== 'rtk-fix') return { status: 'not-rtk' };
-  if (!areCornersDistant(first.corner, second.corner, trialBbox)) return { status: 'too-close' };
-  const [firstEastM, firstNorthM] = first.offset;
-  const [secondEastM, secondNorthM] = second.offset;
+): PositionCheck {
+  if (findMeasurementProblem(check, measurement, trialBbox)) return check;
+  if (check.status !== 'awaiting-second') {
+    const isNegligible = Math.hypot(...measurement.offset) < NEGLIGIBLE_OFFSET_M;
+    return { status: isNegligible ? 'matched' : 'awaiting-second', first: measurement };
+  }
+  const measurements = { first: check.first, second: measurement };
+  const [firstEastM, firstNorthM] = check.first.offset;
+  const [secondEastM, secondNorthM] = measurement.offset;
   const disagreementM = Math.hypot(firstEastM - secondEastM, firstNorthM - secondNorthM);
-  if (disagreementM > MAX_OFFSET_DISAGREEMENT_M) return { status: 'disagreed', disagreementM };
+  if (disagreementM > MAX_OFFSET_DISAGREEMENT_M) {
+    return { status: 'disagreed', ...measurements, disagreementM };
+  }
   const offset: LocalPoint = [(firstEastM + secondEastM) / 2, (firstNorthM + secondNorthM) / 2];
-  return { status: 'agreed', offset, disagreementM };
+  return { status: 'agreed', ...measurements, offset };
 }
 
 export function applyOffset<T extends { lat: number; lon: number }>(fix: T, offset: LocalPoint): T {

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { computeDistanceM } from '../../geometry/index.ts';
 import {
+  addCornerMeasurement,
   applyOffset,
   computeMinCornerSeparationM,
-  evaluatePositionCheck,
+  findMeasurementProblem,
   findNearestCorner,
   getCompassPoint,
   measureCorner,
@@ -38,37 +39,42 @@ describe('findNearestCorner', () => {
   });
 });
 
-describe('evaluatePositionCheck', () => {
-  const first = measureShiftedCorner(0, [1.2, -0.5]);
-  const evaluateSecond = (...parameters) =>
-    evaluatePositionCheck(first, measureShiftedCorner(...parameters), TRIAL_BBOX);
+describe('a position check', () => {
+  const emptyCheck = { status: 'awaiting-first' };
+  const addMeasurement = (check, ...parameters) =>
+    addCornerMeasurement(check, measureShiftedCorner(...parameters), TRIAL_BBOX);
+  const partialCheck = addMeasurement(emptyCheck, 0, [1.2, -0.5]);
+
+  it('ends after one corner that is less than 0.1 m out', () => {
+    expect(addMeasurement(emptyCheck, 0, [0.09, 0]).status).toBe('matched');
+    expect(addMeasurement(emptyCheck, 0, [0.11, 0]).status).toBe('awaiting-second');
+  });
 
   it('gives the mean offset of two distant corners, which cancels the datum shift', () => {
-    const { status, offset } = evaluateSecond(30, [1.38, -0.5]);
+    const { status, offset } = addMeasurement(partialCheck, 30, [1.38, -0.5]);
     expect(status).toBe('agreed');
     const { lon, lat } = applyOffset(buildFix([15 + 1.29, 5 - 0.5]), offset);
     expect(computeDistanceM([lon, lat], unprojectPoint([15, 5]))).toBeLessThan(0.001);
   });
 
-  it('refuses corners that disagree by more than 0.2 m', () => {
-    expect(evaluateSecond(30, [1.2, -0.29])).toEqual({
-      status: 'disagreed',
-      disagreementM: expect.closeTo(0.21),
-    });
+  it('gives no offset if the corners disagree by more than 0.2 m', () => {
+    const check = addMeasurement(partialCheck, 30, [1.2, -0.29]);
+    expect(check).toMatchObject({ status: 'disagreed', disagreementM: expect.closeTo(0.21) });
+    expect(check.offset).toBeUndefined();
   });
 
-  it('refuses offsets of equal length in opposite directions', () => {
-    expect(evaluateSecond(30, [-1.2, 0.5]).status).toBe('disagreed');
+  it('treats offsets of equal length in opposite directions as disagreeing', () => {
+    expect(addMeasurement(partialCheck, 30, [-1.2, 0.5]).status).toBe('disagreed');
   });
 
-  it('refuses a second corner within 20 m', () => {
-    expect(evaluateSecond(18, [1.2, -0.5]).status).toBe('too-close');
-  });
-
-  it('refuses a float solution on either corner', () => {
-    const float = measureShiftedCorner(30, [1.2, -0.5], 'rtk-float');
-    expect(evaluatePositionCheck(first, float, TRIAL_BBOX).status).toBe('not-rtk');
-    expect(evaluatePositionCheck(float, first, TRIAL_BBOX).status).toBe('not-rtk');
+  it.each([
+    ['a second corner within 20 m', partialCheck, 18, 'rtk-fix', 'too-close'],
+    ['a float solution on the first corner', emptyCheck, 0, 'rtk-float', 'not-rtk'],
+    ['a float solution on the second corner', partialCheck, 30, 'rtk-float', 'not-rtk'],
+  ])('refuses %s', (_description, check, cornerEastM, fixMode, expected) => {
+    const measurement = measureShiftedCorner(cornerEastM, [1.2, -0.5], fixMode);
+    expect(findMeasurementProblem(check, measurement, TRIAL_BBOX)).toBe(expected);
+    expect(addCornerMeasurement(check, measurement, TRIAL_BBOX)).toBe(check);
   });
 });
 

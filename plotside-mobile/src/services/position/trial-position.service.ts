@@ -30,6 +30,8 @@ export interface TrialPositionState {
   proposedPlot: Plot | null;
   /** Null while a plot is proposed. */
   noProposalReason: NoProposalReason | 'no-fix' | null;
+  /** The receiver in use; null while `fix` is the phone's. */
+  receiverId: string | null;
   /** The offset of the receiver in use, on this version of the layout. */
   offset: LocalPoint | null;
   /** Whether the receiver in use has yet to be checked on this version of the layout. */
@@ -37,6 +39,7 @@ export interface TrialPositionState {
 }
 
 export interface TrialPositionService {
+  trialId: string;
   store: StoreApi<TrialPositionState>;
   /** Runs the position sources and updates `store` until stopped. */
   start(): Unsubscribe;
@@ -58,6 +61,7 @@ const NO_FIX_STATE: TrialPositionState = {
   fix: null,
   proposedPlot: null,
   noProposalReason: 'no-fix',
+  receiverId: null,
   offset: null,
   isCheckOffered: false,
 };
@@ -75,17 +79,19 @@ export function createTrialPositionService(options: TrialPositionOptions): Trial
     const rawFix = position.store.getState().fix;
     if (!rawFix) return NO_FIX_STATE;
     const checks = preferences.getValue(checksPreference);
-    const storedCheck = rawFix.source === 'external' ? checks[rawFix.receiverId] : undefined;
+    const receiverId = rawFix.source === 'external' ? rawFix.receiverId : null;
+    const storedCheck = receiverId === null ? undefined : checks[receiverId];
     const check = storedCheck?.layoutVersion === layoutVersion ? storedCheck : undefined;
     const offset = check?.offset ?? null;
     const fix = offset ? applyOffset(rawFix, offset) : rawFix;
     const proposal = proposePlot(getPlotIndex(), addFixAge(fix, clock.getMonotonicMs()));
     return {
       fix,
+      receiverId,
       offset,
       proposedPlot: proposal.plot,
       noProposalReason: proposal.plot ? null : proposal.reason,
-      isCheckOffered: rawFix.source === 'external' && !rawFix.isStale && !check,
+      isCheckOffered: receiverId !== null && !rawFix.isStale && !check,
     };
   }
 
@@ -93,6 +99,7 @@ export function createTrialPositionService(options: TrialPositionOptions): Trial
   const updateState = (): void => store.setState(computeState());
 
   return {
+    trialId,
     store,
     start() {
       const subscriptions = [position.subscribeToUpdates(), position.store.subscribe(updateState)];
