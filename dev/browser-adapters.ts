@@ -2,6 +2,7 @@ import type { AppAdapters } from '@plotside/mobile/src/adapters/app-adapters';
 import { createNativeClock } from '@plotside/mobile/src/adapters/native/clock';
 import { createNativeImageEncoder } from '@plotside/mobile/src/adapters/native/image-encoder';
 import { createNativeRandom } from '@plotside/mobile/src/adapters/native/random';
+import { createNativeSpeech } from '@plotside/mobile/src/adapters/native/speech';
 import { createNativeSqlite } from '@plotside/mobile/src/adapters/native/sqlite';
 import { version } from './package.json';
 import { createSimulatedCamera, type SimulatedCamera } from './stand-ins/camera.ts';
@@ -16,6 +17,7 @@ import {
   type SimulatedLocation,
   type SimulatedPosition,
 } from './stand-ins/position/index.ts';
+import { createSimulatedScreenWake, createSimulatedSpeech } from './stand-ins/scoring-aids.ts';
 import { createSimulatedPhone, type SimulatedPhone } from './stand-ins/simulated-phone.ts';
 import { createBrowserSecureStorage, createSimulatedSqlite } from './stand-ins/storage.ts';
 import {
@@ -77,7 +79,9 @@ export function createBrowserAdapters(backendUrl: string): {
       location,
       mediaFiles: createBrowserMediaFiles(phone, http),
       random: createNativeRandom(),
+      screenWake: createSimulatedScreenWake(phone),
       secureStorage: createBrowserSecureStorage(),
+      speech: createSimulatedSpeech(phone, createNativeSpeech()),
       sqlite: createSimulatedSqlite(phone, createNativeSqlite()),
     },
   };

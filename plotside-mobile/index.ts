@@ -13,7 +13,9 @@ import { createNativeLifecycle } from './src/adapters/native/lifecycle';
 import { createNativeLocation } from './src/adapters/native/location';
 import { createNativeMediaFiles } from './src/adapters/native/media-files';
 import { createNativeRandom } from './src/adapters/native/random';
+import { createNativeScreenWake } from './src/adapters/native/screen-wake';
 import { createNativeSecureStorage } from './src/adapters/native/secure-storage';
+import { createNativeSpeech } from './src/adapters/native/speech';
 import { createNativeSqlite } from './src/adapters/native/sqlite';
 import { createApp } from './src/create-app';
 
@@ -32,7 +34,9 @@ registerRootComponent(
     location: createNativeLocation(),
     mediaFiles: createNativeMediaFiles(),
     random: createNativeRandom(),
+    screenWake: createNativeScreenWake(),
     secureStorage: createNativeSecureStorage(),
+    speech: createNativeSpeech(),
     sqlite: createNativeSqlite(),
   }),
 );

@@ -10,6 +10,8 @@ export interface SimulatedPhoneState {
   /** Added to the browser's wall-clock time. */
   clockOffsetMs: number;
   playedHaptics: HapticKind[];
+  spokenText: string | null;
+  isScreenKeptAwake: boolean;
 }
 
 export type SimulatedPhone = StoreApi<SimulatedPhoneState>;
@@ -23,6 +25,8 @@ export function createSimulatedPhone(): SimulatedPhone {
     freeBytes: DEFAULT_FREE_BYTES,
     clockOffsetMs: 0,
     playedHaptics: [],
+    spokenText: null,
+    isScreenKeptAwake: false,
   }));
 }
 

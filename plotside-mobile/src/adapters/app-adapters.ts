@@ -11,7 +11,9 @@ import type { AppLifecycle } from './lifecycle';
 import type { LocationProvider } from './location';
 import type { MediaFiles } from './media-files';
 import type { RandomSource } from './random';
+import type { ScreenWake } from './screen-wake';
 import type { SecureStorage } from './secure-storage';
+import type { Speech } from './speech';
 import type { SqliteDriver } from './sqlite';
 
 /** Everything that an entry point hands to `createApp`. */
@@ -30,6 +32,8 @@ export interface AppAdapters {
   location: LocationProvider;
   mediaFiles: MediaFiles;
   random: RandomSource;
+  screenWake: ScreenWake;
   secureStorage: SecureStorage;
+  speech: Speech;
   sqlite: SqliteDriver;
 }

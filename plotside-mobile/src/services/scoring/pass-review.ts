@@ -1,0 +1,77 @@
+import {
+  findPassPlots,
+  selectTraitItems,
+  resumeAfterShift,
+  type Plot,
+  type PlotEntries,
+  type Revision,
+  type ShiftPlan,
+} from '@plotside/core';
+import type { EntryService } from '../entries/entry.service';
+import type { ActiveRun, ScoringService } from './scoring.service';
+
+/** `entries` are the recorder's own from this run, oldest first. */
+export interface ReviewedPlot extends PlotEntries<Revision> {
+  plot: Plot;
+  /** False for the plots on either side of the pass, which only receive values. */
+  isInPass: boolean;
+  /** Whether the plot also displays a value that a shift leaves in place. */
+  hasOtherValues: boolean;
+}
+
+/** Reads the last `passCount` passes up to the one that holds `plotId`. */
+export async function loadPassReview(
+  entries: EntryService,
+  { route, items, startedAt }: ActiveRun,
+  { recorderId, plotId, passCount }: { recorderId: string; plotId: string; passCount: number },
+): Promise<ReviewedPlot[]> {
+  const isFromRun = (revision: Revision): boolean =>
+    revision.recorderId === recorderId &&
+    revision.plotIds.length === 1 &&
+    revision.revisedAt >= startedAt &&
+    items.some((item) =>
+      item.kind === 'measurement'
+        ? item
+            .getSummary(revision.plotIds[0]!)
+            .observations.some(({ entryId }) => entryId === revision.id)
+        : item.kind === revision.kind && revision.recordedAt >= startedAt,
+    );
+
+  async function reviewPlot(plot: Plot, isInPass: boolean): Promise<ReviewedPlot> {
+    const history = await entries.getPlotHistoryQuery(plot.trialId, plot.id).queryFn();
+    const revisions = history.map(({ revision }) => revision).filter(isFromRun);
+    const hasOtherValues = selectTraitItems(items)
+      .flatMap((item) => item.getSummary(plot.id).observations)
+      .some(({ entryId }) => !revisions.some(({ id }) => id === entryId));
+    return { plot, plotId: plot.id, entries: revisions.reverse(), isInPass, hasOtherValues };
+  }
+
+  const passPlots = findPassPlots(route, plotId, passCount);
+  const before = route.getNeighbour(passPlots[0]!.id, -1);
+  const after = route.getNeighbour(passPlots.at(-1)!.id, 1);
+  return Promise.all(
+    [before, ...passPlots, after]
+      .filter((plot) => plot !== undefined)
+      .map((plot) => reviewPlot(plot, plot !== before && plot !== after)),
+  );
+}
+
+/** Moves the values in one transaction, then asks about the plot after the last one with a value. */
+export async function applyShift(
+  entries: EntryService,
+  scoring: ScoringService,
+  run: ActiveRun,
+  { moves, preview }: ShiftPlan<Revision>,
+): Promise<void> {
+  await entries.applyChanges(
+    moves.map(({ entry, plotId }) => ({
+      type: 'edit',
+      entryId: entry.id,
+      edit: { plotIds: [plotId] },
+    })),
+  );
+  const lastPlotId = preview.filter((plot) => plot.entries.length > 0).at(-1)!.plotId;
+  await scoring.runner.replaceSession((session) =>
+    resumeAfterShift(session, scoring.getContext(run), lastPlotId),
+  );
+}

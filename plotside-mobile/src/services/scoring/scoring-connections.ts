@@ -1,0 +1,106 @@
+import {
+  formatTimestamp,
+  isSameTarget,
+  NO_POSITION_DWELL,
+  POSITION_DWELL_MS,
+  trackPositionDwell,
+  type Plot,
+  type Target,
+} from '@plotside/core';
+import type { Clock } from '../../adapters/clock';
+import type { Unsubscribe } from '../../types/subscription';
+import type { LiveObservations } from '../entries/observation.service';
+import type { TargetService } from '../map/target.service';
+import type { TrialPositionService } from '../position/trial-position.service';
+import type { SessionRunner } from './session-runner';
+
+/** Shows the session's plot on the map, and hands a tapped plot to the session. */
+export function connectTarget(
+  runner: SessionRunner,
+  target: TargetService,
+  getPlot: (plotId: string) => Plot | undefined,
+): Unsubscribe {
+  let shownTarget: Target | null = null;
+
+  function releaseTarget(): void {
+    if (shownTarget && target.store.getState().frozenTarget === shownTarget) {
+      target.setFrozenTarget(null);
+    }
+  }
+
+  function updateTarget(): void {
+    const { tappedPlot, gatheredPlots, frozenTarget } = target.store.getState();
+    const { session, failure } = runner.store.getState();
+    if (tappedPlot) {
+      target.clearSelection();
+      if (!failure) runner.dispatchEvent({ type: 'select-plot', plotId: tappedPlot.id });
+      return;
+    }
+    const plot = session.step && getPlot(session.step.plotId);
+    if (!plot || gatheredPlots.length > 0) return releaseTarget();
+    const source = session.source === 'position' ? 'proposal' : session.source;
+    if (isSameTarget(frozenTarget, { source, plots: [plot] })) return;
+    shownTarget = { source, plots: [plot] };
+    target.setFrozenTarget(shownTarget);
+  }
+
+  // A plot tapped before the panel opened has had its say in the set-up.
+  if (target.store.getState().tappedPlot) target.clearSelection();
+  const subscriptions = [
+    runner.store.subscribe(updateTarget),
+    target.store.subscribe(updateTarget),
+  ];
+  updateTarget();
+  return () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    releaseTarget();
+  };
+}
+
+/** Tells the session which plot the recorder has stood in for long enough. */
+export function connectPosition(
+  runner: SessionRunner,
+  positionStore: TrialPositionService['store'],
+  clock: Clock,
+): Unsubscribe {
+  let dwell = NO_POSITION_DWELL;
+  let cancelTimer: Unsubscribe | undefined;
+
+  function updateDwell(): void {
+    const nowMs = clock.getMonotonicMs();
+    dwell = trackPositionDwell(dwell, positionStore.getState().proposedPlot?.id ?? null, nowMs);
+    cancelTimer?.();
+    if (dwell.proposedPlotId !== dwell.targetPlotId) {
+      cancelTimer = clock.startTimer(updateDwell, dwell.proposedAtMs + POSITION_DWELL_MS - nowMs);
+    }
+    runner.dispatchEvent({ type: 'position', plotId: dwell.targetPlotId });
+  }
+
+  const unsubscribe = positionStore.subscribe((state, previousState) => {
+    if (state.proposedPlot !== previousState.proposedPlot) updateDwell();
+  });
+  updateDwell();
+  return () => {
+    unsubscribe();
+    cancelTimer?.();
+    runner.dispatchEvent({ type: 'position', plotId: null });
+  };
+}
+
+/** Tells the session about each photo or sample that Entry capture saves on its plot. */
+export function connectCaptures(
+  runner: SessionRunner,
+  { byPlot, store }: LiveObservations,
+  { kind, recorderId, clock }: { kind: 'photo' | 'sample'; recorderId: string; clock: Clock },
+): Unsubscribe {
+  const connectedAt = formatTimestamp(clock.getTimeMs());
+  return store.subscribe(({ changedPlotIds }) => {
+    const plotId = runner.store.getState().session.step?.plotId;
+    if (!plotId || !changedPlotIds.includes(plotId)) return;
+    const captured = byPlot
+      .get(plotId)
+      ?.find((entry) => entry.recorderId === recorderId && entry.recordedAt >= connectedAt);
+    if (captured)
+      runner.dispatchEvent({ type: 'captured', kind, plotId, entryId: captured.entryId });
+  });
+}

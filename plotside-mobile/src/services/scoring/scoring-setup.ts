@@ -1,0 +1,94 @@
+import {
+  chooseWalkingAxis,
+  computeOrderFrom,
+  createWalkingRoute,
+  findCornerPlot,
+  type LonLat,
+  type Plot,
+  type Trait,
+  type WalkingOrderOptions,
+  type WalkingRoute,
+} from '@plotside/core';
+import type { ScoringPlan, ScoringRun } from './scoring-preferences';
+import { CAPTURE_KINDS, getTraitItemKey } from './visit-items';
+
+/** A run that has not started yet. */
+export interface ScoringSetup {
+  plan: ScoringPlan;
+  route: WalkingRoute;
+  /** The head of `route`, unless an unfinished run carries on. */
+  firstPlot: Plot;
+}
+
+export type OrderDirection = 'isFirstPassReversed' | 'isPassOrderReversed';
+
+interface SetupDefaults {
+  /** Not empty. */
+  plots: readonly Plot[];
+  lastRun: ScoringRun | null;
+  today: string;
+  stickyTrait: Trait | null;
+  /** The plot that the card names. */
+  targetPlot: Plot | null;
+  position: LonLat | null;
+}
+
+function applyOrder(
+  plots: readonly Plot[],
+  plan: ScoringPlan,
+  order: WalkingOrderOptions,
+): ScoringSetup {
+  const route = createWalkingRoute(plots, order);
+  return { plan: { ...plan, order }, route, firstPlot: route.plots[0]! };
+}
+
+/** Both directions return to their defaults, which lead into the trial from any corner. */
+export function startSetupAt(
+  plots: readonly Plot[],
+  plan: ScoringPlan,
+  plot: Plot,
+  axis = plan.order.axis,
+): ScoringSetup {
+  return applyOrder(plots, plan, {
+    axis,
+    isSerpentine: plan.order.isSerpentine,
+    startPlotId: plot.id,
+  });
+}
+
+export function toggleSetupOrder(
+  plots: readonly Plot[],
+  { plan, route, firstPlot }: ScoringSetup,
+  option: OrderDirection | 'isSerpentine',
+): ScoringSetup {
+  const order = computeOrderFrom(plots, route, firstPlot);
+  return applyOrder(plots, plan, { ...order, [option]: !order[option] });
+}
+
+/**
+ * Keeps the last run's choices. It starts where today's unfinished run stopped, or at the card's
+ * plot, or at the corner nearest to the recorder.
+ */
+export function createDefaultSetup(defaults: SetupDefaults): ScoringSetup {
+  const { plots, lastRun, stickyTrait, targetPlot, position } = defaults;
+  const stickyKey = stickyTrait && getTraitItemKey(stickyTrait);
+  const isSameVisit = !!lastRun && (!stickyKey || lastRun.plan.itemKeys.includes(stickyKey));
+  const plan: ScoringPlan = {
+    isFollowingPosition: false,
+    isSkippingRecorded: false,
+    ...lastRun?.plan,
+    order: lastRun?.plan.order ?? { axis: chooseWalkingAxis(plots), isSerpentine: true },
+    itemKeys: isSameVisit ? lastRun.plan.itemKeys : [stickyKey ?? CAPTURE_KINDS[0]],
+  };
+  const stoppedPlotId =
+    isSameVisit && lastRun.day === defaults.today && lastRun.session.step?.plotId;
+  const stoppedPlot = plots.find(({ id }) => id === stoppedPlotId);
+  if (stoppedPlot && (targetPlot ?? stoppedPlot) === stoppedPlot) {
+    return { ...applyOrder(plots, plan, plan.order), firstPlot: stoppedPlot };
+  }
+  if (targetPlot) return startSetupAt(plots, plan, targetPlot);
+  const { axis, isSerpentine } = plan.order;
+  const setup = applyOrder(plots, plan, { axis, isSerpentine });
+  const corner = position && findCornerPlot(setup.route, position);
+  return corner && corner !== setup.firstPlot ? startSetupAt(plots, plan, corner) : setup;
+}
