@@ -1,8 +1,6 @@
+import { MAX_BASEMAP_BYTES } from '@plotside/core';
 import type { FastifyPluginAsync } from 'fastify';
 import type { StandInBackend } from './stand-in-backend.ts';
-
-/** Above every limit of the contract, so that the routes refuse oversized bodies themselves. */
-const BODY_LIMIT_BYTES = 1024 ** 3;
 
 /** Serves `backend` on every path that the Fastify instance has no other route for. */
 export function createStandInPlugin(backend: StandInBackend): FastifyPluginAsync {
@@ -10,7 +8,7 @@ export function createStandInPlugin(backend: StandInBackend): FastifyPluginAsync
     server.removeAllContentTypeParsers();
     server.addContentTypeParser(
       '*',
-      { parseAs: 'buffer', bodyLimit: BODY_LIMIT_BYTES },
+      { parseAs: 'buffer', bodyLimit: MAX_BASEMAP_BYTES },
       (_request, body, done) => done(null, body),
     );
     server.route({

@@ -35,6 +35,8 @@ export interface Route {
   path: string;
   /** Defaults to 200. */
   status?: number;
+  /** Applies to a body that arrives as bytes. */
+  maxBodyBytes?: number;
   /** Returns a JSON value or a `BinaryBody`, or throws a `ContractError`. */
   handle(context: RouteContext, ...pathParameters: string[]): unknown;
 }

@@ -63,6 +63,11 @@ function matchRoute(method: string, pathname: string): { route: Route; pathParam
   return throwNotFound('url', 'route', `${method} ${pathname}`);
 }
 
+function assertBodySize(body: unknown, maxBodyBytes = Infinity): void {
+  if (!(body instanceof Uint8Array) || body.length <= maxBodyBytes) return;
+  throw new ContractError('payload_too_large', `body: Larger than ${maxBodyBytes} bytes`);
+}
+
 function getHeader({ headers = {} }: BackendRequest, name: string): string | undefined {
   const key = Object.keys(headers).find((candidate) => candidate.toLowerCase() === name);
   return key && headers[key]?.toString();
@@ -94,6 +99,7 @@ export function createStandInBackend({
       const url = new URL(request.url, `http://${getHeader(request, 'host') ?? 'localhost'}`);
       try {
         const { route, pathParameters } = matchRoute(request.method.toUpperCase(), url.pathname);
+        assertBodySize(request.body, route.maxBodyBytes);
         const context = {
           state,
           nowMs,

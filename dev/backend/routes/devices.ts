@@ -78,11 +78,13 @@ function createEnrolment(context: RouteContext): EnrolmentResponse {
 
 function getDeviceStatus(context: RouteContext, id: string): DeviceStatus {
   const { credential } = context;
-  const device = context.state.devices.find((candidate) => candidate.id === id);
-  const isSecret = device?.enrolmentSecret === credential && !device?.isTokenUsed;
-  if (!device || (!isSecret && device.token !== credential)) {
-    return throwInvalidCredential('enrolment secret or device token');
-  }
+  const device = context.state.devices.find(
+    ({ token, enrolmentSecret, isTokenUsed }) =>
+      token === credential || (enrolmentSecret === credential && !isTokenUsed),
+  );
+  if (!device) return throwInvalidCredential('enrolment secret or device token');
+  if (device.id !== id) return throwNotFound('id', 'device', id);
+  const isSecret = device.enrolmentSecret === credential;
   assertNotExpired(device, context.nowMs);
   const { state, approvedAt } = device;
   if (state !== 'approved') return { id, state, approvedAt };

@@ -5,6 +5,7 @@ import {
   createRejectedResult,
   entrySyncQuerySchema,
   getRevisionKey,
+  MAX_ENTRY_BODY_BYTES,
   parseInput,
   revisionSchema,
   sampleStatusRequestSchema,
@@ -128,12 +129,14 @@ export const ENTRY_ROUTES: Route[] = [
   {
     method: 'POST',
     path: '/entries',
+    maxBodyBytes: MAX_ENTRY_BODY_BYTES,
     handle: (context) =>
       storeRevision(authenticateDevice(context).organisation, parseBody(revisionSchema, context)),
   },
   {
     method: 'POST',
     path: '/entries/batch',
+    maxBodyBytes: MAX_ENTRY_BODY_BYTES,
     handle(context) {
       const { organisation } = authenticateDevice(context);
       const { entries } = parseBody(batchRequestSchema, context);

@@ -24,10 +24,8 @@ function readJpeg({ body, contentType }: RouteContext): Uint8Array {
     contentType === JPEG_CONTENT_TYPE &&
     body instanceof Uint8Array &&
     JPEG_SIGNATURE.every((byte, index) => body[index] === byte);
-  if (!isJpeg)
-    throw new ContractError('invalid_media', `body: Expected ${JPEG_CONTENT_TYPE} bytes`);
-  if (body.length <= MAX_MEDIA_BYTES) return body;
-  throw new ContractError('payload_too_large', `body: Larger than ${MAX_MEDIA_BYTES} bytes`);
+  if (isJpeg) return body;
+  throw new ContractError('invalid_media', `body: Expected ${JPEG_CONTENT_TYPE} bytes`);
 }
 
 function storeMedia(context: RouteContext, pathId: string): MediaResponse {
@@ -51,7 +49,7 @@ function getMedia({ media }: StoredOrganisation, pathId: string): BinaryBody {
 }
 
 export const MEDIA_ROUTES: Route[] = [
-  { method: 'PUT', path: '/media/{id}', handle: storeMedia },
+  { method: 'PUT', path: '/media/{id}', maxBodyBytes: MAX_MEDIA_BYTES, handle: storeMedia },
   {
     method: 'GET',
     path: '/media/{id}',

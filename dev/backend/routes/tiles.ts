@@ -5,6 +5,7 @@ import {
   createBasemapStyle,
   formatTimestamp,
   listTiles,
+  OFFLINE_BUFFER_M,
   quoteValue,
   type Basemap,
   type TileCoordinate,
@@ -76,6 +77,12 @@ function storeBasemap(context: RouteContext, trialId: string): Basemap {
     (total, tile) => total + (tiles.get(getTileKey(tile))?.bytes.length ?? 0),
     0,
   );
+  if (offlineBytes === 0) {
+    throw new ContractError(
+      'invalid_basemap',
+      `body: No tile is within ${OFFLINE_BUFFER_M} m of the trial`,
+    );
+  }
   const basemap = { version: context.createId(), ...extent, offlineBytes };
   stored.tiles = tiles;
   stored.trial = { ...stored.trial, basemap, updatedAt: formatTimestamp(context.nowMs) };

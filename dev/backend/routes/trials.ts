@@ -1,6 +1,7 @@
 import {
   formatTimestamp,
   idSchema,
+  MAX_TRIAL_BODY_BYTES,
   parseInput,
   publishTrialRequestSchema,
   trialSyncQuerySchema,
@@ -70,7 +71,12 @@ function getSyncPage(context: RouteContext): TrialSyncPage {
 
 export const TRIAL_ROUTES: Route[] = [
   { method: 'GET', path: '/sync/trials', handle: getSyncPage },
-  { method: 'PUT', path: '/admin/trials/{id}', handle: publishTrial },
+  {
+    method: 'PUT',
+    path: '/admin/trials/{id}',
+    maxBodyBytes: MAX_TRIAL_BODY_BYTES,
+    handle: publishTrial,
+  },
   {
     method: 'GET',
     path: '/admin/trials',
