@@ -1,8 +1,9 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 import type { Bbox, LonLat, Plot } from '../contract/index.ts';
-import { computeBbox, getExteriorRing } from './polygon.ts';
+import { packPlotBboxes } from './polygon.ts';
 import { RADIANS_PER_DEGREE } from './projection.ts';
+import { createSpatialHash } from './spatial-hash.ts';
 
 export interface PlotIndex {
   /** The plots whose polygon contains `point`. A point on a shared edge is in both. */
@@ -19,32 +20,50 @@ const EMPTY_INDEX: PlotIndex = {
   findNearestPlots: () => [],
 };
 
-/** Builds an R-tree over the plots that are not archived. */
-export function createPlotIndex(plots: readonly Plot[]): PlotIndex {
-  const activePlots = plots.filter((plot) => !plot.archived);
-  const origin = activePlots[0] && getExteriorRing(activePlots[0].polygon)[0];
-  if (!origin) return EMPTY_INDEX;
-
-  // Scaling longitude gives both axes the same unit, which nearest-neighbour search needs.
-  const lonScale = Math.cos(origin[1] * RADIANS_PER_DEGREE);
-  const tree = new Flatbush(activePlots.length);
-  for (const plot of activePlots) {
-    const bbox = computeBbox(getExteriorRing(plot.polygon));
-    tree.add(bbox[0] * lonScale, bbox[1], bbox[2] * lonScale, bbox[3]);
+function createTree(bounds: Float64Array, lonScale: number): Flatbush {
+  const tree = new Flatbush(bounds.length / 4);
+  for (let offset = 0; offset < bounds.length; offset += 4) {
+    tree.add(
+      bounds[offset]! * lonScale,
+      bounds[offset + 1]!,
+      bounds[offset + 2]! * lonScale,
+      bounds[offset + 3]!,
+    );
   }
   tree.finish();
+  return tree;
+}
 
+/**
+ * Indexes the plots that are not archived. A spatial hash answers point queries and an R-tree the
+ * others; each is built on its first query.
+ */
+export function createPlotIndex(plots: readonly Plot[]): PlotIndex {
+  const activePlots = plots.filter((plot) => !plot.archived);
+  if (activePlots.length === 0) return EMPTY_INDEX;
+
+  const bounds = packPlotBboxes(activePlots);
+  // Scaling longitude gives both axes the same unit, which nearest-neighbour search needs.
+  const lonScale = Math.cos(bounds[1]! * RADIANS_PER_DEGREE);
+  let tree: Flatbush | undefined;
+  let findBoxesAt: ReturnType<typeof createSpatialHash> | undefined;
+  const getTree = (): Flatbush => (tree ??= createTree(bounds, lonScale));
   const getPlot = (index: number): Plot => activePlots[index]!;
-  const findPlotsInBbox = ([west, south, east, north]: Bbox): Plot[] =>
-    tree.search(west * lonScale, south, east * lonScale, north).map(getPlot);
 
   return {
-    findPlotsInBbox,
-    findPlotsAt: (point) =>
-      findPlotsInBbox([point[0], point[1], point[0], point[1]]).filter((plot) =>
-        booleanPointInPolygon(point, plot.polygon),
-      ),
+    findPlotsAt(point) {
+      findBoxesAt ??= createSpatialHash(bounds);
+      return findBoxesAt(point)
+        .map(getPlot)
+        .filter((plot) => booleanPointInPolygon(point, plot.polygon));
+    },
+    findPlotsInBbox: ([west, south, east, north]) =>
+      getTree()
+        .search(west * lonScale, south, east * lonScale, north)
+        .map(getPlot),
     findNearestPlots: ([lon, lat], maxCount) =>
-      tree.neighbors(lon * lonScale, lat, maxCount).map(getPlot),
+      getTree()
+        .neighbors(lon * lonScale, lat, maxCount)
+        .map(getPlot),
   };
 }

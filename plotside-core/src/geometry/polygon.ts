@@ -22,7 +22,16 @@ export function getBboxCentre([west, south, east, north]: Bbox): LonLat {
 }
 
 export function computePlotsBbox(plots: readonly Pick<Plot, 'polygon'>[]): Bbox {
-  return computeBbox(plots.flatMap((plot) => getExteriorRing(plot.polygon)));
+  const points: LonLat[] = [];
+  for (const plot of plots) points.push(...getExteriorRing(plot.polygon));
+  return computeBbox(points);
+}
+
+/** Concatenates each plot's `west, south, east, north`. */
+export function packPlotBboxes(plots: readonly Pick<Plot, 'polygon'>[]): Float64Array {
+  const bounds = new Float64Array(plots.length * 4);
+  plots.forEach((plot, index) => bounds.set(computeBbox(getExteriorRing(plot.polygon)), index * 4));
+  return bounds;
 }
 
 /** The centroid of the exterior ring, which lies inside every convex plot. */

@@ -1,6 +1,6 @@
 import { parse as parseUuid, v5 as createNameUuid } from 'uuid';
 import type { Plot } from '../contract/index.ts';
-import { computeBbox, getExteriorRing } from '../geometry/index.ts';
+import { packPlotBboxes } from '../geometry/index.ts';
 
 /** Stored entries refer to ids derived from this namespace, so it can never change. */
 const ID_NAMESPACE = parseUuid('6d1f0b52-7c3e-4a89-9b41-e52a8c07d3f6');
@@ -19,7 +19,6 @@ export function deriveProtocolId(trialId: string): string {
 
 /** A hash chain: a counter would repeat for other geometry after a restore from backup. */
 export function deriveLayoutVersion(plots: readonly Plot[], previousVersion = ''): string {
-  const bboxes = new Float64Array(plots.length * 4);
-  plots.forEach((plot, index) => bboxes.set(computeBbox(getExteriorRing(plot.polygon)), index * 4));
+  const bboxes = packPlotBboxes(plots);
   return createNameUuid(new Uint8Array(bboxes.buffer), deriveId('layout', previousVersion));
 }

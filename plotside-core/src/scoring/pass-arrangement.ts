@@ -85,12 +85,11 @@ function splitByBlock(line: PlotWaypoint[], [east, north]: LocalPoint): PlotWayp
 export function arrangePasses(plots: readonly Plot[], axis: GridAxis): Plot[][] {
   const crossAxis = axis === 'row' ? 'range' : 'row';
   const { projectPoint } = createLocalProjection(computePolygonCentre(plots[0]!.polygon));
-  const lines = groupByAscendingNumber(plots, (plot) => plot[axis]).map((line) =>
-    line.map((plot): PlotWaypoint => {
-      const centre = projectPoint(computePolygonCentre(plot.polygon));
-      return { gridNumber: plot[crossAxis], eastM: centre[0], northM: centre[1], plot };
-    }),
-  );
+  const waypoints = plots.map((plot): PlotWaypoint => {
+    const centre = projectPoint(computePolygonCentre(plot.polygon));
+    return { gridNumber: plot[crossAxis], eastM: centre[0], northM: centre[1], plot };
+  });
+  const lines = groupByAscendingNumber(waypoints, ({ plot }) => plot[axis]);
   const steps = lines.some(hasRepeatedNumbers) ? findShortSteps(lines) : [];
   const passDirection = orientByNumbers(fitDirection(steps.length > 0 ? steps : lines), lines);
   const normal: LocalPoint = [-passDirection[1], passDirection[0]];

@@ -54,5 +54,9 @@ export function computeWalkingPasses(
 
 /** Every plot that is not archived, exactly once, in walking order. */
 export function computeWalkingOrder(plots: readonly Plot[], options: WalkingOrderOptions): Plot[] {
-  return computeWalkingPasses(plots, options).flat();
+  const order: Plot[] = [];
+  for (const pass of computeWalkingPasses(plots, options)) {
+    for (const plot of pass) order.push(plot);
+  }
+  return order;
 }

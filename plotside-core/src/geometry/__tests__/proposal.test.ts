@@ -1,8 +1,11 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   createGridPlots,
   createRectangle,
   getLabels,
+  PROPERTY_OPTIONS,
   unprojectPoint,
 } from '../../__tests__/fixtures.ts';
 import { createPlotIndex, proposePlot } from '../index.ts';
@@ -65,6 +68,35 @@ describe('proposePlot', () => {
 });
 
 describe('createPlotIndex', () => {
+  it('finds the same plots as a full scan, whatever their mix of sizes', () => {
+    const offsetArbitrary = fc.integer({ min: -12, max: 12 });
+    const rectangleArbitrary = fc.record({
+      x: offsetArbitrary,
+      y: offsetArbitrary,
+      widthM: fc.constantFrom(0.4, 2, 30),
+      lengthM: fc.constantFrom(1, 6, 900),
+      bearingDeg: fc.constantFrom(0, 23, 90),
+    });
+    const property = fc.property(
+      fc.array(rectangleArbitrary, { maxLength: 40, size: 'max' }),
+      fc.array(fc.tuple(offsetArbitrary, offsetArbitrary), { minLength: 20 }),
+      (rectangles, points) => {
+        const mixedPlots = rectangles.map((rectangle, label) => ({
+          label,
+          polygon: createRectangle(rectangle),
+        }));
+        const plotIndex = createPlotIndex(mixedPlots);
+        for (const point of points.map(unprojectPoint)) {
+          const expectedPlots = mixedPlots.filter((plot) =>
+            booleanPointInPolygon(point, plot.polygon),
+          );
+          expect(getLabels(plotIndex.findPlotsAt(point))).toEqual(getLabels(expectedPlots));
+        }
+      },
+    );
+    fc.assert(property, PROPERTY_OPTIONS);
+  });
+
   it('finds the plots in a bounding box', () => {
     const bbox = [...unprojectPoint([3, 1]), ...unprojectPoint([5, 2])];
     expect(getLabels(createPlotIndex(plots).findPlotsInBbox(bbox)).sort()).toEqual(['102', '103']);
