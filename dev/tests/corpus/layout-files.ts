@@ -1,6 +1,6 @@
 import { publishTrialRequestSchema } from '@plotside/core';
 import { planTrialPublication } from '@plotside/core/layout';
-import { readCorpusJson } from '../support/corpus.ts';
+import { listCorpusLayouts, readCorpusJson } from '../support/corpus.ts';
 
 export const SOURCE_FILES = [
   ['lamberton-soybean-block', { label: 'ID' }],
@@ -11,12 +11,17 @@ export const SOURCE_FILES = [
   ['ohio-on-farm', { label: 'GRIDID', row: 'GRIDX', range: 'GRIDY' }],
 ].map(([name, propertyNames, fileName = 'source.geojson']) => ({ name, fileName, propertyNames }));
 
+export const LAYOUT_FILES = [
+  ...listCorpusLayouts().map((name) => ({ name, fileName: 'plots.geojson' })),
+  ...SOURCE_FILES,
+];
+
 export function createCorpusRequest(layout, propertyNames) {
   const traits = readCorpusJson('trials', 'wheat-traits.json');
   return { name: 'Corpus trial', season: '2027', traits, layout, propertyNames };
 }
 
-export function planCorpusLayout(layout, propertyNames) {
+export function planCorpusLayout(layout, propertyNames, trialId = 'trial') {
   const request = publishTrialRequestSchema.parse(createCorpusRequest(layout, propertyNames));
-  return planTrialPublication({ orgId: 'org', trialId: 'trial', request });
+  return planTrialPublication({ orgId: 'org', trialId, request });
 }

@@ -5,15 +5,11 @@ import {
   createLocalProjection,
 } from '@plotside/core';
 import { describe, expect, it } from 'vitest';
-import { listCorpusLayouts, readCorpusJson } from '../support/corpus.ts';
-import { planCorpusLayout, SOURCE_FILES } from './layout-files.ts';
+import { readCorpusJson } from '../support/corpus.ts';
+import { LAYOUT_FILES, planCorpusLayout } from './layout-files.ts';
 
 /** Subplots abreast differ by millimetres along the pass. */
 const STEP_TOLERANCE_M = 0.01;
-const FILES = [
-  ...listCorpusLayouts().map((name) => ({ name, fileName: 'plots.geojson' })),
-  ...SOURCE_FILES,
-];
 const OPTION_SETS = [true, false].flatMap((isSerpentine) =>
   [true, false].flatMap((isFirstPassReversed) =>
     [true, false].map((isPassOrderReversed) => ({
@@ -36,7 +32,7 @@ function measurePass(pass) {
   return { angleRad, minStepM };
 }
 
-describe.each(FILES)('$name/$fileName', ({ name, fileName, propertyNames }) => {
+describe.each(LAYOUT_FILES)('$name/$fileName', ({ name, fileName, propertyNames }) => {
   const { plots } = planCorpusLayout(readCorpusJson('trials', name, fileName), propertyNames);
 
   describe.each(['row', 'range'])('by %s', (axis) => {

@@ -14,6 +14,7 @@ import { FeatureFault } from './messages.ts';
 const MAX_INT32 = 2 ** 31 - 1;
 /** `1,000` is 1 or 1000, depending on the locale. */
 const AMBIGUOUS_GROUPING_PATTERN = /,\d{3}$/;
+const ZERO_WIDTH_PATTERN = /[\u200B\uFEFF]/g;
 const ZERO_FRACTION_PATTERN = /^(\d+)\.0+$/;
 
 export type PlotProperties = Partial<Pick<Plot, 'row' | 'range'>> &
@@ -50,7 +51,7 @@ function readScalar(
   return text;
 }
 
-/** Reads a value as trimmed text. A blank value is absent. */
+/** Reads a value as text without invisible differences. A blank value is absent. */
 function readText(
   record: JsonObject,
   key: string | undefined,
@@ -64,7 +65,8 @@ function readText(
   if (typeof value === 'number' && Math.abs(value) > Number.MAX_SAFE_INTEGER) {
     throwColumnFault(key, 'has more digits than a JSON number keeps. Save it as text', value);
   }
-  return readScalar(record, key, maxLength)?.toString().trim().normalize() || undefined;
+  const text = String(readScalar(record, key, maxLength) ?? '');
+  return text.replace(ZERO_WIDTH_PATTERN, '').replace(/\s/g, ' ').trim().normalize() || undefined;
 }
 
 function readGridNumber(record: JsonObject, key: string | undefined): number | undefined {

@@ -130,9 +130,9 @@ describe('a layout as GIS tools save it', () => {
     expect(new Set(plots.map((plot) => plot.id)).size).toBe(labels.length);
   });
 
-  it('gives composed and decomposed labels the same plot', () => {
+  it('gives labels that differ invisibly the same plot', () => {
     const publishLabel = (label) => publishFeatures([createFeature({ label })]);
-    expect(publishLabel('Su\u0308d')).toEqual(publishLabel('S\u00fcd'));
+    expect(publishLabel('Su\u0308d\u00a01\u200b')).toEqual(publishLabel('S\u00fcd 1'));
   });
 
   it('maps columns by propertyNames, prefers the exact spelling and keeps the others', () => {
