@@ -7,6 +7,7 @@ import type { StandInStores } from '../browser-adapters.ts';
 import type { DevState } from '../server/dev-state.ts';
 import { createAdminClient } from '../support/admin-client.ts';
 import { AdministratorControls } from './AdministratorControls.tsx';
+import { CaptureControls } from './CaptureControls.tsx';
 import { observeEnrolment } from './enrolment-observer.ts';
 import { NetworkControls } from './NetworkControls.tsx';
 import { PermissionControls } from './PermissionControls.tsx';
@@ -41,6 +42,7 @@ export function renderControlPanel({
         <NetworkControls backendUrl={backendUrl} initialFaults={devState.faults} stores={stores} />
         <PhoneControls stores={stores} />
         <ReceiverControls stores={stores} />
+        <CaptureControls stores={stores} />
         <PermissionControls stores={stores} />
       </div>
     </QueryClientProvider>,

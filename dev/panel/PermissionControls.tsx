@@ -21,6 +21,11 @@ export function PermissionControls({ stores }: { stores: StandInStores }): React
         {...useStoreField(stores.bluetooth, 'permission')}
       />
       <Select label="Camera" options={OPTIONS} {...useStoreField(stores.camera, 'permission')} />
+      <Select
+        label="Microphone"
+        options={OPTIONS}
+        {...useStoreField(stores.dictation, 'permission')}
+      />
     </Section>
   );
 }

@@ -52,6 +52,19 @@ export function Checkbox({ label, value, onChange }: ControlProps<boolean>): Rea
   );
 }
 
+export function TextBox({ label, value, onChange }: ControlProps<string>): ReactElement {
+  return (
+    <label className="flex items-center justify-between gap-3 whitespace-nowrap">
+      {label}
+      <input
+        className={`${CONTROL_CLASSES} min-w-0`}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+      />
+    </label>
+  );
+}
+
 export function Select<Value>({
   label,
   value,

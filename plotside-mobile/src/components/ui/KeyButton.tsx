@@ -13,6 +13,8 @@ export interface KeyButtonProps {
   icon?: LucideIcon;
   /** Fills the key with the brand colour. */
   isPrimary?: boolean;
+  /** Marks the chosen key of a set, which is filled like a primary one. */
+  isSelected?: boolean;
   isDisabled?: boolean;
   onPress(): void;
 }
@@ -21,7 +23,8 @@ export interface KeyButtonProps {
 export function KeyButton({
   label,
   icon: Icon,
-  isPrimary,
+  isSelected,
+  isPrimary = isSelected,
   isDisabled,
   onPress,
 }: KeyButtonProps): ReactElement {
@@ -32,6 +35,8 @@ export function KeyButton({
     <Pressable
       role="button"
       aria-label={label}
+      aria-pressed={isSelected}
+      accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={() => onPress()}
       className={`min-h-key flex-1 items-center justify-center rounded-input border px-1 ${fillClasses}`}
