@@ -9,6 +9,8 @@ export interface VirtualClock extends Clock {
   /** Moves the wall clock alone, as the user or the network can. */
   setTimeMs(timeMs: number): void;
   getTimerCount(): number;
+  /** Resolves when another caller has advanced the time by `durationMs`. */
+  sleep(durationMs: number): Promise<void>;
 }
 
 interface Timer {
@@ -33,6 +35,12 @@ export function createVirtualClock(
     return nextTimer && nextTimer.dueAtMs <= endMs ? nextTimer : undefined;
   }
 
+  function startTimer(callback: () => void, delayMs: number): () => void {
+    const timer = { dueAtMs: monotonicMs + Math.max(delayMs, 0), callback };
+    timers.add(timer);
+    return () => timers.delete(timer);
+  }
+
   return {
     getTimeMs: () => wallOffsetMs + monotonicMs,
     getMonotonicMs: () => monotonicMs,
@@ -40,11 +48,8 @@ export function createVirtualClock(
     setTimeMs: (timeMs) => {
       wallOffsetMs = timeMs - monotonicMs;
     },
-    startTimer: (callback, delayMs) => {
-      const timer = { dueAtMs: monotonicMs + Math.max(delayMs, 0), callback };
-      timers.add(timer);
-      return () => timers.delete(timer);
-    },
+    startTimer,
+    sleep: (durationMs) => new Promise((resolve) => startTimer(resolve, durationMs)),
     advanceTime: async (durationMs) => {
       const endMs = monotonicMs + durationMs;
       await waitUntilIdle();

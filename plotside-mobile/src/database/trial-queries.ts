@@ -2,7 +2,7 @@ import type { Plot, Trait, Trial } from '@plotside/core';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from './database';
 import { decodeLayout, encodeLayout } from './layout-codec';
-import { layouts, trials } from './schema';
+import { layouts, sampleStatuses, trials } from './schema';
 
 export interface StoredTrial {
   trial: Trial;
@@ -53,6 +53,8 @@ export async function advanceEntryCursor(
     .where(and(eq(trials.id, trialId), eq(trials.entryCursor, previousCursor)));
 }
 
+/** Also forgets the office's sample statuses, which the downloads bring back. */
 export async function resetEntryCursors(executor: Executor): Promise<void> {
+  await executor.delete(sampleStatuses);
   await executor.update(trials).set({ entryCursor: '' });
 }

@@ -1,6 +1,7 @@
 import {
   compareRevisions,
   compareStrings,
+  groupItems,
   type EntryKind,
   type Observation,
   type ObservationsByPlot,
@@ -127,13 +128,8 @@ export function createObservationService({
     }),
     applyRevisions: (revisions) => {
       if (indexes.size === 0) return;
-      const keys = revisions.map(getSubjectKey);
-      for (const key of new Set(keys)) {
-        indexes
-          .get(key)
-          ?.applySummaries(
-            revisions.filter((_revision, index) => keys[index] === key).map(summariseRevision),
-          );
+      for (const [key, group] of groupItems(revisions, getSubjectKey)) {
+        indexes.get(key)?.applySummaries(group.map(summariseRevision));
       }
     },
   };

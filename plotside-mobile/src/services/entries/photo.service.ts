@@ -91,7 +91,10 @@ export function createPhotoService(
         const path = getMediaPath(id);
         const storedUri = await mediaFiles.getFileUri(path);
         if (storedUri) return storedUri;
-        const { isOk } = await api.downloadMedia(device.token, { id, path });
+        // A file download cannot tell a captive portal's page from a photo; a JSON route can.
+        const isOk =
+          (await api.fetchDeviceStatus(device.token, device.deviceId)).isOk &&
+          (await api.downloadMedia(device.token, { id, path })).isOk;
         const uri = isOk && (await mediaFiles.getFileUri(path));
         if (!uri) throw new ServiceError('photo-unavailable', `Download of media ${id} failed`);
         return uri;
