@@ -14,5 +14,5 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     process.exit(1);
   }
   // MapLibre needs WebGL, which a machine without a GPU renders in software.
-  return { executablePath, args: ['--enable-unsafe-swiftshader'] };
+  return { executablePath, args: ['--disable-gpu', '--enable-unsafe-swiftshader'] };
 }

@@ -1,12 +1,8 @@
+import { colors } from '@plotside/core/tokens';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 
 /** A spinner. It is hidden from screen readers: the text beside it says what is happening. */
-export function BusyIndicator({ color }: { color?: string }): ReactElement {
-  return (
-    <View aria-hidden>
-      <ActivityIndicator color={color} size={20} />
-    </View>
-  );
+export function BusyIndicator({ color = colors.brand.fill }: { color?: string }): ReactElement {
+  return <ActivityIndicator aria-hidden color={color} />;
 }
