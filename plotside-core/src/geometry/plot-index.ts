@@ -1,9 +1,8 @@
-import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import Flatbush from 'flatbush';
 import type { Bbox, LonLat, Plot } from '../contract/index.ts';
+import { createPointLocator } from './point-locator.ts';
 import { packPlotBboxes } from './polygon.ts';
 import { RADIANS_PER_DEGREE } from './projection.ts';
-import { createSpatialHash } from './spatial-hash.ts';
 
 export interface PlotIndex {
   /** The plots whose polygon contains `point`. A point on a shared edge is in both. */
@@ -46,17 +45,13 @@ export function createPlotIndex(plots: readonly Plot[]): PlotIndex {
   // Scaling longitude gives both axes the same unit, which nearest-neighbour search needs.
   const lonScale = Math.cos(bounds[1]! * RADIANS_PER_DEGREE);
   let tree: Flatbush | undefined;
-  let findBoxesAt: ReturnType<typeof createSpatialHash> | undefined;
+  let locatePoint: ReturnType<typeof createPointLocator> | undefined;
   const getTree = (): Flatbush => (tree ??= createTree(bounds, lonScale));
   const getPlot = (index: number): Plot => activePlots[index]!;
 
   return {
-    findPlotsAt(point) {
-      findBoxesAt ??= createSpatialHash(bounds);
-      return findBoxesAt(point)
-        .map(getPlot)
-        .filter((plot) => booleanPointInPolygon(point, plot.polygon));
-    },
+    findPlotsAt: (point) =>
+      (locatePoint ??= createPointLocator(activePlots, bounds))(point).map(getPlot),
     findPlotsInBbox: ([west, south, east, north]) =>
       getTree()
         .search(west * lonScale, south, east * lonScale, north)

@@ -2,6 +2,22 @@ import type { LonLat } from '../contract/index.ts';
 
 const CELL_ROW_HASH_FACTOR = 92_837_111;
 
+/** A stable counting sort. Bucket `n` occupies `sortedValues` from `starts[n]` to `starts[n + 1]`. */
+function sortByBucket(
+  values: readonly number[],
+  bucketIndexes: readonly number[],
+  bucketCount: number,
+): { starts: Uint32Array; sortedValues: Uint32Array } {
+  const starts = new Uint32Array(bucketCount + 1);
+  for (const bucketIndex of bucketIndexes) starts[bucketIndex]!++;
+  for (let index = 1; index <= bucketCount; index++) starts[index]! += starts[index - 1]!;
+  const sortedValues = new Uint32Array(values.length);
+  for (let index = values.length - 1; index >= 0; index--) {
+    sortedValues[--starts[bucketIndexes[index]!]!] = values[index]!;
+  }
+  return { starts, sortedValues };
+}
+
 /**
  * Creates a lookup of the boxes that contain a point. Unlike an R-tree's, its cost does not grow
  * with their number. `bounds` holds `west, south, east, north` for each of at least one box.
@@ -21,7 +37,8 @@ export function createSpatialHash(bounds: Float64Array): (point: LonLat) => numb
   const getBucketIndex = (cellX: number, cellY: number): number =>
     (cellX + Math.imul(cellY, CELL_ROW_HASH_FACTOR)) & bucketMask;
 
-  const buckets = new Array<number[] | undefined>(bucketMask + 1).fill(undefined);
+  const bucketIndexes: number[] = [];
+  const boxIndexes: number[] = [];
   for (let offset = 0; offset < bounds.length; offset += 4) {
     const minCellX = Math.floor(bounds[offset]! / cellWidth);
     const minCellY = Math.floor(bounds[offset + 1]! / cellHeight);
@@ -29,26 +46,27 @@ export function createSpatialHash(bounds: Float64Array): (point: LonLat) => numb
     const maxCellY = bounds[offset + 3]! / cellHeight;
     for (let cellY = minCellY; cellY <= maxCellY; cellY++) {
       for (let cellX = minCellX; cellX <= maxCellX; cellX++) {
-        const bucket = (buckets[getBucketIndex(cellX, cellY)] ??= []);
-        // Two cells of one box can share a bucket.
-        if (bucket.at(-1) !== offset) bucket.push(offset);
-      }
-    }
-  }
-
-  return ([lon, lat]) => {
-    const bucketIndex = getBucketIndex(Math.floor(lon / cellWidth), Math.floor(lat / cellHeight));
-    const boxIndexes: number[] = [];
-    for (const offset of buckets[bucketIndex] ?? []) {
-      if (
-        lon >= bounds[offset]! &&
-        lat >= bounds[offset + 1]! &&
-        lon <= bounds[offset + 2]! &&
-        lat <= bounds[offset + 3]!
-      ) {
+        bucketIndexes.push(getBucketIndex(cellX, cellY));
         boxIndexes.push(offset / 4);
       }
     }
-    return boxIndexes;
+  }
+  const { starts, sortedValues } = sortByBucket(boxIndexes, bucketIndexes, bucketMask + 1);
+
+  return ([lon, lat]) => {
+    const bucketIndex = getBucketIndex(Math.floor(lon / cellWidth), Math.floor(lat / cellHeight));
+    const matches: number[] = [];
+    for (let index = starts[bucketIndex]!; index < starts[bucketIndex + 1]!; index++) {
+      const boxIndex = sortedValues[index]!;
+      const offset = boxIndex * 4;
+      const isInside =
+        lon >= bounds[offset]! &&
+        lat >= bounds[offset + 1]! &&
+        lon <= bounds[offset + 2]! &&
+        lat <= bounds[offset + 3]!;
+      // Two cells of one box can share a bucket.
+      if (isInside && matches.at(-1) !== boxIndex) matches.push(boxIndex);
+    }
+    return matches;
   };
 }

@@ -59,6 +59,17 @@ describe('proposePlot', () => {
     expect(proposeAt([1, 3], {}, rotatedPlots)).toBe('outside');
   });
 
+  it('proposes the plot in the hole of another', () => {
+    const { coordinates } = createRectangle({ x: -2, y: -2, widthM: 6, lengthM: 10 });
+    const polygon = {
+      type: 'Polygon',
+      coordinates: [...coordinates, ...plots[0].polygon.coordinates],
+    };
+    const nestedPlots = [{ ...plots[1], label: 'border', polygon }, plots[0]];
+    expect(proposeAt([1, 3], {}, nestedPlots)).toBe('101');
+    expect(proposeAt([-1, 3], {}, nestedPlots)).toBe('border');
+  });
+
   it('ignores archived plots and accepts an empty trial', () => {
     expect(proposeAt([1, 3], {}, [{ ...plots[0], label: 'old', archived: true }, ...plots])).toBe(
       '101',
