@@ -11,6 +11,8 @@ import {
 } from './stand-ins/barcode-scanner.tsx';
 import { createSimulatedCamera, type SimulatedCamera } from './stand-ins/camera.ts';
 import { createSimulatedDictation, type SimulatedDictation } from './stand-ins/dictation.ts';
+import { createBrowserMapView } from './stand-ins/map/map-view.tsx';
+import { createBrowserOfflinePacks } from './stand-ins/map/offline-packs.ts';
 import { createBrowserMediaFiles } from './stand-ins/media-files.ts';
 import { createSimulatedNetwork } from './stand-ins/network.ts';
 import { persistState } from './stand-ins/persist-state.ts';
@@ -91,7 +93,9 @@ export function createBrowserAdapters(backendUrl: string): {
       imageEncoder: createNativeImageEncoder(),
       lifecycle: createSimulatedLifecycle(phone),
       location,
+      MapView: createBrowserMapView(http),
       mediaFiles: createBrowserMediaFiles(phone, http),
+      offlinePacks: createBrowserOfflinePacks(http),
       random: createNativeRandom(),
       screenWake: createSimulatedScreenWake(phone),
       secureStorage: createBrowserSecureStorage(),

@@ -13,7 +13,9 @@ import { createNativeHaptics } from './src/adapters/native/haptics';
 import { createNativeImageEncoder } from './src/adapters/native/image-encoder';
 import { createNativeLifecycle } from './src/adapters/native/lifecycle';
 import { createNativeLocation } from './src/adapters/native/location';
+import { NativeMapView } from './src/adapters/native/map-view';
 import { createNativeMediaFiles } from './src/adapters/native/media-files';
+import { createNativeOfflinePacks } from './src/adapters/native/offline-packs';
 import { createNativeRandom } from './src/adapters/native/random';
 import { createNativeScreenWake } from './src/adapters/native/screen-wake';
 import { createNativeSecureStorage } from './src/adapters/native/secure-storage';
@@ -36,7 +38,9 @@ registerRootComponent(
     imageEncoder: createNativeImageEncoder(),
     lifecycle: createNativeLifecycle(),
     location: createNativeLocation(),
+    MapView: NativeMapView,
     mediaFiles: createNativeMediaFiles(),
+    offlinePacks: createNativeOfflinePacks(),
     random: createNativeRandom(),
     screenWake: createNativeScreenWake(),
     secureStorage: createNativeSecureStorage(),

@@ -4,6 +4,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
 import type { AppAdapters } from './adapters/app-adapters';
+import { OfflineMapProvider } from './components/map/OfflineMapProvider';
 import { ThemeProviders } from './components/shell/ThemeProviders';
 import { AdaptersProvider } from './hooks/useAdapters';
 import { AppServicesProvider, PositionServicesProvider } from './hooks/useServices';
@@ -24,7 +25,9 @@ export function createApp(adapters: AppAdapters): ComponentType {
           <PositionServicesProvider value={positionServices}>
             <QueryClientProvider client={services.queryClient}>
               <ThemeProviders>
-                <ExpoRoot context={require.context('./app')} />
+                <OfflineMapProvider>
+                  <ExpoRoot context={require.context('./app')} />
+                </OfflineMapProvider>
               </ThemeProviders>
             </QueryClientProvider>
           </PositionServicesProvider>

@@ -19,8 +19,13 @@ export interface BasemapStyle {
   layers: [{ id: 'basemap'; type: 'raster'; source: 'basemap' }];
 }
 
+/** The start of every style and tile URL. */
+export function getTileUrlPrefix(apiUrl: string): string {
+  return `${apiUrl.replace(/\/$/, '')}/tiles/`;
+}
+
 function getTilesUrl(apiUrl: string, trialId: string): string {
-  return `${apiUrl.replace(/\/$/, '')}/tiles/${encodeURIComponent(trialId)}`;
+  return getTileUrlPrefix(apiUrl) + encodeURIComponent(trialId);
 }
 
 export function getBasemapStyleUrl(apiUrl: string, trialId: string): string {

@@ -8,9 +8,15 @@ interface StatusTagProps {
   label: string;
   tone: Tone;
   icon?: LucideIcon;
+  numberOfLines?: number;
 }
 
-export function StatusTag({ label, tone, icon: Icon }: StatusTagProps): ReactElement {
+export function StatusTag({
+  label,
+  tone,
+  icon: Icon,
+  numberOfLines,
+}: StatusTagProps): ReactElement {
   const { text, background } = TONE_COLORS[tone];
   return (
     <View
@@ -18,7 +24,13 @@ export function StatusTag({ label, tone, icon: Icon }: StatusTagProps): ReactEle
       style={{ backgroundColor: background }}
     >
       {Icon && <Icon color={text} size={14} />}
-      <AppText size="caption" weight="medium" tone={tone} className="shrink">
+      <AppText
+        size="caption"
+        weight="medium"
+        tone={tone}
+        numberOfLines={numberOfLines}
+        className="shrink"
+      >
         {label}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import type { TargetSource } from '@plotside/core';
 import { colors, fontSizes } from '@plotside/core/tokens';
 import type { MapLayer } from '../../adapters/map-view';
+import { FONT_FAMILIES } from '../../constants/typography';
 
 type LayerOfType<Type extends MapLayer['type']> = Extract<MapLayer, { type: Type }>;
 type LayerBase = Pick<LayerOfType<'line'>, 'id' | 'source' | 'filter'>;
@@ -9,7 +10,7 @@ export const PLOT_EDGE_LAYER_ID = 'plot-edge';
 
 /** Every label is placed by the app, so MapLibre's collision detection is switched off. */
 const TEXT_LAYOUT: LayerOfType<'symbol'>['layout'] = {
-  'text-font': ['GoogleSans_500Medium'],
+  'text-font': [FONT_FAMILIES.medium],
   'text-allow-overlap': true,
   'text-ignore-placement': true,
 };

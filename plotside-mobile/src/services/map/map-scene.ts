@@ -33,13 +33,15 @@ import { createFillSourceSelector, type GetPlotFill } from './plot-fills';
 import { createLabelFeatures, createLabelSlotSelector } from './plot-labels';
 
 const WORLD_BBOX: Bbox = [-180, -90, 180, 90];
+const NO_ITEMS: readonly never[] = [];
+const getNoFill: GetPlotFill = () => null;
 
 export interface SceneContent {
   window: MapWindow;
-  getPlotFill: GetPlotFill;
-  outlines: readonly Target[];
-  route: readonly Plot[];
-  markers: readonly MapMarker[];
+  getPlotFill?: GetPlotFill;
+  outlines?: readonly Target[];
+  route?: readonly Plot[];
+  markers?: readonly MapMarker[];
   position: MapPosition | null;
 }
 
@@ -89,7 +91,14 @@ export function createMapScene(plotIndex: PlotIndex, hasImagery: boolean): MapSc
   const getPositionSource = memoiseSource('position', POSITION_LAYERS, createPositionFeatures);
 
   return {
-    computeSources: ({ window, getPlotFill, outlines, route, markers, position }) => [
+    computeSources: ({
+      window,
+      position,
+      getPlotFill = getNoFill,
+      outlines = NO_ITEMS,
+      route = NO_ITEMS,
+      markers = NO_ITEMS,
+    }) => [
       plotSource,
       getRouteSource(route),
       getOutlineSource(outlines),

@@ -31,6 +31,8 @@ export interface TargetService {
   setFrozenTarget(target: Target | null): void;
   /** Ends a visit to `plots`, so that further values cannot pile up on plots left behind. */
   completeSave(plots: readonly Plot[]): void;
+  /** Replaces the held plots with those of a republished trial, and drops archived ones. */
+  refreshPlots(getPlot: (plotId: string) => Plot | undefined): void;
 }
 
 const NO_SELECTION = { gatheredPlots: [], tappedPlot: null } as const;
@@ -72,5 +74,15 @@ export function createTargetService(): TargetService {
     setProposedPlot: (proposedPlot) => updateState({ proposedPlot }),
     setFrozenTarget: (frozenTarget) => updateState({ frozenTarget }),
     completeSave: (savedPlots) => updateState({ ...NO_SELECTION, frozenTarget: null, savedPlots }),
+    refreshPlots(getPlot) {
+      const findActivePlots = (plots: readonly Plot[]): Plot[] =>
+        plots.flatMap(({ id }) => getPlot(id) ?? []).filter((plot) => !plot.archived);
+      const { gatheredPlots, tappedPlot, savedPlots } = store.getState();
+      updateState({
+        gatheredPlots: findActivePlots(gatheredPlots),
+        tappedPlot: tappedPlot && (findActivePlots([tappedPlot])[0] ?? null),
+        savedPlots: findActivePlots(savedPlots),
+      });
+    },
   };
 }

@@ -1,0 +1,1 @@
+export { TrialMapScreen as default } from '../../../../components/map/TrialMapScreen';
