@@ -1,4 +1,4 @@
-import type { EntryKind, SampleStatus, Trait, TraitType } from '@plotside/core';
+import type { EntryKind, Plot, SampleStatus, Trait, TraitType } from '@plotside/core';
 import { formatCount, formatInteger } from '../../utils/format';
 
 type RangeBounds = Pick<Trait, 'expectedMin' | 'expectedMax'>;
@@ -29,16 +29,18 @@ function describeTrait(trait: Trait): string {
     .join(' · ');
 }
 
-function formatLabelList(labels: readonly string[]): string {
-  const listedText = labels.slice(0, MAX_LISTED_LABEL_COUNT).join(', ');
-  const unlistedCount = labels.length - MAX_LISTED_LABEL_COUNT;
+function formatLabelList(plots: readonly Plot[]): string {
+  const listedText = plots
+    .slice(0, MAX_LISTED_LABEL_COUNT)
+    .map((plot) => plot.label)
+    .join(', ');
+  const unlistedCount = plots.length - MAX_LISTED_LABEL_COUNT;
   return unlistedCount > 0 ? `${listedText} and ${formatInteger(unlistedCount)} more` : listedText;
 }
 
 export const captureStrings = {
   save: 'Save',
   saveAndNext: 'Save & next',
-  saveChanges: 'Save changes',
   saving: 'Saving…',
   saveFailedTitle: 'Not saved',
   formatEditTitle: (kind: EntryKind): string => `Edit ${kind}`,
@@ -51,11 +53,17 @@ export const captureStrings = {
     `This affects all ${formatInteger(plotCount)} plots`,
   formatTooLong: (maxLength: number): string =>
     `Use at most ${formatCount(maxLength, 'character', 'characters')}.`,
-  noTargetTitle: 'No plot chosen',
-  noTargetReason: 'Choose a plot on the map, then what to record on it.',
-  noEntryTitle: 'This entry is gone',
-  noEntryReason: 'It was deleted, or it belongs to another recorder.',
-  backToMap: 'Back to the map',
+  emptyStates: {
+    noTarget: { title: 'No plot chosen', reason: 'Choose a plot on the map, then what to record.' },
+    noEntry: {
+      title: 'This entry can’t be edited',
+      reason: 'It was deleted, or it belongs to another recorder.',
+    },
+    noTraits: {
+      title: 'This trial has no traits',
+      reason: 'Add them to its protocol in the desktop tool. Notes, photos and samples still work.',
+    },
+  },
 
   formatDiscardTitle: (kind: EntryKind): string => `Discard this ${kind}?`,
   discardChangesTitle: 'Discard your changes?',
@@ -69,9 +77,6 @@ export const captureStrings = {
   searchTraits: 'Search traits',
   noTraitMatchTitle: 'No trait matches',
   noTraitMatchReason: 'Traits come from the trial’s protocol. Check the spelling.',
-  noTraitsTitle: 'This trial has no traits',
-  noTraitsReason:
-    'Add them to its protocol in the desktop tool. Notes, photos and samples still work.',
   describeTrait,
   formatExpectedRange,
   formatOutOfRange: (trait: RangeBounds): string =>
@@ -116,6 +121,7 @@ export const captureStrings = {
   otherReason: 'Another reason',
   reasonRequired: 'Choose a reason, or type one.',
 
+  note: 'Note',
   noteRequired: 'Type or dictate the note.',
   notePlaceholder: 'What do you see?',
   dictate: 'Dictate',
@@ -139,10 +145,9 @@ export const captureStrings = {
   preparingPhoto: 'Preparing the photo…',
   noPhoto: 'No photo yet',
   photoFailedTitle: 'Photo not taken',
-  photoUnavailable: 'Not on this phone yet',
   cameraExplanation: 'Plotside uses the camera for photos of plots.',
   cameraDenied: 'Camera access is off, so photos can’t be taken.',
-  cameraRequired: 'Needs camera access',
+  cameraRequired: 'No camera access',
   allowCamera: 'Allow camera',
 
   scannerExplanation: 'Plotside uses the camera to read barcodes on stakes and bags.',
@@ -157,6 +162,7 @@ export const captureStrings = {
   scanBag: 'Scan the bag',
   sampleType: 'Sample type',
   sampleTypeRequired: 'Say what the sample is.',
+  commonSampleTypes: 'Common types',
   sampleTypeSuggestions: ['Leaf', 'Grain', 'Plant', 'Soil'],
   labRequest: 'Lab request (optional)',
   labRequestPlaceholder: 'Such as nitrogen and moisture',

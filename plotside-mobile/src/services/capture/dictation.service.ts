@@ -25,7 +25,7 @@ export interface DictationService {
   startListening(): Promise<void>;
   /** Lets the recogniser correct its last words. */
   stopListening(): void;
-  /** Leaves the text exactly as it is. */
+  /** Leaves the text exactly as it is, and clears `failure`. */
   abortListening(): void;
 }
 
@@ -66,7 +66,7 @@ export function createDictationService(
   function abortListening(): void {
     recognition?.abort();
     recognition = null;
-    store.setState({ isListening: false });
+    store.setState({ isListening: false, failure: null });
   }
 
   function startRecognition(options: RecognitionOptions): void {
@@ -95,7 +95,7 @@ export function createDictationService(
     abortListening,
     startListening: async () => {
       abortListening();
-      store.setState({ isListening: true, failure: null });
+      store.setState({ isListening: true });
       const options = selectRecognition(await dictation.getCapabilities());
       if (recognition || !store.getState().isListening) return;
       if (options) startRecognition(options);

@@ -13,7 +13,7 @@ import { z } from 'zod';
 import { captureStrings } from '../../constants/strings/capture';
 import type { EntryEdit } from '../entries/revision-builder';
 
-/** Turns a form's inputs, which are all strings, into the fields of an entry. */
+/** Turns a form's inputs into the fields of an entry. */
 export type EntryFormSchema<Values> = z.ZodType<EntryEdit, Values>;
 
 /** Applies the contract's `schema` to typed text, with messages in the recorder's words. */
@@ -66,7 +66,7 @@ const VALUE_SCHEMAS: Record<TraitType, z.ZodType<EntryValue, string>> = {
 
 const measurementInputsSchema = z.object({
   traitId: z.string(),
-  subsampleNumber: z.string(),
+  subsampleNumber: z.number(),
   value: z.string(),
   missingReason: z.string(),
 });
@@ -77,7 +77,7 @@ export function createMeasurementFormSchema(
 ): EntryFormSchema<MeasurementValues> {
   return measurementInputsSchema.transform((values, context): EntryEdit => {
     const trait = getTrait(values.traitId);
-    const subsampleNumber = Number(values.subsampleNumber);
+    const { subsampleNumber } = values;
     const hasSubsamples = Math.max(trait.subsampleCount, subsampleNumber) > 1;
     const subject = {
       traitId: trait.id,

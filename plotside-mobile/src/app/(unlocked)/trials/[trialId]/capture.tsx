@@ -1,0 +1,14 @@
+import { entryKindSchema } from '@plotside/core';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { CaptureScreen } from '../../../../components/capture/CaptureScreen';
+
+export default function CaptureRoute(): ReactElement {
+  const { kind, plotId, entryId } = useLocalSearchParams<{
+    kind?: string;
+    plotId?: string;
+    entryId?: string;
+  }>();
+  const link = entryId ? { entryId } : { kind: entryKindSchema.catch('note').parse(kind), plotId };
+  return <CaptureScreen key={JSON.stringify(link)} link={link} />;
+}
