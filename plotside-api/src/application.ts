@@ -1,5 +1,6 @@
 import 'reflect-metadata';
 import { randomUUID } from 'node:crypto';
+import { constants } from 'node:zlib';
 import fastifyCompress from '@fastify/compress';
 import fastifyCookie from '@fastify/cookie';
 import { NestFactory } from '@nestjs/core';
@@ -82,7 +83,11 @@ export async function createApplication(config: ServerConfig): Promise<NestFasti
       callback(null, request.url.startsWith('/roster') ? { origin: false } : BEARER_CORS_OPTIONS),
   });
   await application.register(fastifyCookie);
-  await application.register(fastifyCompress, { encodings: ['gzip'], globalDecompression: false });
+  await application.register(fastifyCompress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: constants.Z_BEST_SPEED },
+    globalDecompression: false,
+  });
   application.useGlobalPipes(new SchemaValidationPipe());
   application.useGlobalFilters(new ContractErrorFilter());
   registerOpenApi(application);

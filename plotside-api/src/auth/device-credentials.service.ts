@@ -15,7 +15,7 @@ export class DeviceCredentialsService {
 
   constructor(private readonly database: Database) {
     const contactCutoff = getDatabaseTime(-LAST_CONTACT_RESOLUTION_MS);
-    this.tokenQuery = database.orm
+    this.tokenQuery = database.preparedOrm
       .select({
         id: devices.id,
         orgId: devices.orgId,

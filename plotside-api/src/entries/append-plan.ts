@@ -31,8 +31,8 @@ export interface PlannedRevision extends StoredRevision {
 
 export interface AppendPlan {
   rows: PlannedRevision[];
-  /** The stored revisions that stop being current. */
-  supersededSequences: number[];
+  /** The entries whose stored current revision stops being current. */
+  supersededEntryIds: string[];
   rejections: Map<Upload, ContractError>;
 }
 
@@ -63,7 +63,7 @@ export function planAppend(
   };
   for (const stored of storedRevisions) getHistory(stored.content.id).push({ ...stored });
 
-  const plan: AppendPlan = { rows: [], supersededSequences: [], rejections: new Map() };
+  const plan: AppendPlan = { rows: [], supersededEntryIds: [], rejections: new Map() };
   for (const upload of uploads) {
     const { revision, deviceId } = upload;
     const history = getHistory(revision.id);
@@ -82,7 +82,7 @@ export function planAppend(
     const isCurrent = !current || compareRevisions(revision, current.content) > 0;
     if (current && isCurrent) {
       current.isCurrent = false;
-      if (current.sequence > 0) plan.supersededSequences.push(current.sequence);
+      if (current.sequence > 0) plan.supersededEntryIds.push(revision.id);
     }
     const sequence = -(plan.rows.length + 1);
     const firstSequence = current?.firstSequence ?? sequence;

@@ -1,14 +1,26 @@
 import { Injectable } from '@nestjs/common';
-import type { ContractError, Revision, TraitType } from '@plotside/core';
-import { and, sql } from 'drizzle-orm';
+import type { Revision, TraitType } from '@plotside/core';
+import { and, sql, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { retryOnWriteConflict } from '../database/database-errors.ts';
 import { revisions, trials } from '../database/schema/index.ts';
-import { matchTrial, matchTrialRows, type TrialKey } from '../trials/trial-queries.ts';
+import { matchTrial, type TrialKey } from '../trials/trial-queries.ts';
 import { planAppend, type AppendPlan, type StoredRevision, type Upload } from './append-plan.ts';
+import { WriteCoalescer } from './write-coalescer.ts';
+
+type Rejections = AppendPlan['rejections'];
+
+/** Keeps the merged bodies of one write below PostgreSQL's 256 MB limit on a jsonb value. */
+const MAX_REQUESTS_PER_WRITE = 16;
 
 const { placeholder } = sql;
 const TRIAL_KEY = { orgId: placeholder('orgId'), trialId: placeholder('trialId') };
+
+/** `is not distinct from` is not indexable, which leaves the planner only the entry id's index. */
+function matchEntries(placeholderName: string): SQL {
+  return sql`entry_id = any(${placeholder(placeholderName)}::uuid[])
+    and revisions.org_id is not distinct from ${TRIAL_KEY.orgId}`;
+}
 
 /**
  * Appends revisions with two prepared statements and no explicit transaction: one reads what they
@@ -19,8 +31,9 @@ const TRIAL_KEY = { orgId: placeholder('orgId'), trialId: placeholder('trialId')
 export class RevisionStore {
   private readonly referencesQuery;
   private readonly appendStatement;
+  private readonly coalescer = new WriteCoalescer<Upload[], Rejections>(MAX_REQUESTS_PER_WRITE);
 
-  constructor({ orm }: Database) {
+  constructor({ preparedOrm: orm }: Database) {
     // One scalar subquery per id keeps each lookup on its index, whatever the statistics say.
     this.referencesQuery = orm
       .select({
@@ -42,7 +55,7 @@ export class RevisionStore {
           select json_build_object('content', content, 'sequence', sequence,
             'firstSequence', first_sequence, 'isCurrent', is_current)
           from revisions
-          where org_id = trials.org_id and entry_id = any(${placeholder('entryIds')}::uuid[])))`,
+          where ${matchEntries('entryIds')}))`,
       })
       .from(trials)
       .where(matchTrial(TRIAL_KEY))
@@ -60,12 +73,7 @@ export class RevisionStore {
       orm
         .update(revisions)
         .set({ isCurrent: false })
-        .where(
-          and(
-            matchTrialRows(revisions, TRIAL_KEY),
-            sql`${revisions.sequence} = any(${placeholder('supersededSequences')}::bigint[])`,
-          ),
-        ),
+        .where(and(matchEntries('supersededEntryIds'), revisions.isCurrent)),
     );
     this.appendStatement = orm
       .with(counter, superseded)
@@ -87,15 +95,21 @@ export class RevisionStore {
   }
 
   /** Stores the valid `uploads` of one trial durably, and returns the errors of the others. */
-  appendRevisions(key: TrialKey, uploads: Upload[]): Promise<Map<Upload, ContractError>> {
+  appendRevisions(key: TrialKey, uploads: Upload[]): Promise<Rejections> {
+    return this.coalescer.enqueueItem(`${key.orgId}/${key.trialId}`, uploads, (requests) =>
+      this.writeUploads(key, requests.flat()),
+    );
+  }
+
+  private writeUploads(key: TrialKey, uploads: Upload[]): Promise<Rejections> {
     return retryOnWriteConflict(async () => {
-      const { rows, supersededSequences, rejections } = await this.createPlan(key, uploads);
+      const { rows, supersededEntryIds, rejections } = await this.createPlan(key, uploads);
       if (rows.length > 0) {
         await this.appendStatement.execute({
           ...key,
           rowCount: rows.length,
           rows: JSON.stringify(rows),
-          supersededSequences,
+          supersededEntryIds,
         });
       }
       return rejections;

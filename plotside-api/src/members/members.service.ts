@@ -1,8 +1,8 @@
+import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { CreateMemberRequest, Member, UpdateMemberRequest } from '@plotside/core';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
-import { getSingleRow } from '../database/query-helpers.ts';
 import { members } from '../database/schema/index.ts';
 import { createNotFoundError } from '../http/errors.ts';
 
@@ -20,13 +20,20 @@ export class MembersService {
       .orderBy(members.displayName, members.id);
   }
 
+  /**
+   * The id derives from the initial name. A member who is added again after a restore from backup
+   * thus has the id that their entries on the phones refer to.
+   */
   async createMember(orgId: string, request: CreateMemberRequest): Promise<Member> {
-    return getSingleRow(
-      await this.database.orm
+    for (let collisionCount = 0; ; collisionCount++) {
+      const digest = hash('sha256', `${orgId}/${collisionCount}/${request.displayName}`);
+      const [member] = await this.database.orm
         .insert(members)
-        .values({ ...request, orgId })
-        .returning(MEMBER_COLUMNS),
-    );
+        .values({ ...request, orgId, id: sql`${digest.slice(0, 32)}::uuid` })
+        .onConflictDoNothing()
+        .returning(MEMBER_COLUMNS);
+      if (member) return member;
+    }
   }
 
   async updateMember(orgId: string, id: string, request: UpdateMemberRequest): Promise<Member> {

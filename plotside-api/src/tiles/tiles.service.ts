@@ -40,7 +40,7 @@ export class TilesService {
     private readonly database: Database,
     private readonly storage: FileStorage,
   ) {
-    this.basemapQuery = database.orm
+    this.basemapQuery = database.preparedOrm
       .select({ basemap: trials.basemap })
       .from(trials)
       .where(matchTrial({ orgId: sql.placeholder('orgId'), trialId: sql.placeholder('trialId') }))

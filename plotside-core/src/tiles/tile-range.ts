@@ -55,12 +55,15 @@ export function computeTileRanges(
   });
 }
 
+/** A fraction of a tile, far below one pixel, that keeps a box off the neighbouring tiles. */
+const EDGE_INSET = 1e-6;
+
 export function computeTileRangeBbox({ z, minX, minY, maxX, maxY }: TileRange): Bbox {
   return [
-    toLongitude(minX, z),
-    toLatitude(maxY + 1, z),
-    toLongitude(maxX + 1, z),
-    toLatitude(minY, z),
+    toLongitude(minX + EDGE_INSET, z),
+    toLatitude(maxY + 1 - EDGE_INSET, z),
+    toLongitude(maxX + 1 - EDGE_INSET, z),
+    toLatitude(minY + EDGE_INSET, z),
   ];
 }
 

@@ -17,7 +17,10 @@ import {
 import { organisations } from './organisations.ts';
 import { trials } from './trials.ts';
 
-/** Append-only: no row is deleted, and `isCurrent` is the only column that is ever updated. */
+/**
+ * Append-only: no row is deleted, and `isCurrent` is the only column that is ever updated. Rows are
+ * inserted by a join with their trial, which replaces a foreign key's check of every row.
+ */
 export const revisions = pgTable(
   'revisions',
   {
@@ -51,10 +54,6 @@ export const revisions = pgTable(
     index('revisions_current_index')
       .on(table.trialId, table.orgId, table.firstSequence)
       .where(sql`${table.isCurrent} and not ${table.deleted}`),
-    foreignKey({
-      columns: [table.orgId, table.trialId],
-      foreignColumns: [trials.orgId, trials.id],
-    }),
   ],
 );
 

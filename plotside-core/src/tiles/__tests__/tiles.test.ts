@@ -48,6 +48,12 @@ describe('tile ranges', () => {
     expect(listTiles(computeTileRanges([-180, -90, 180, 90], 0, 2))).toHaveLength(1 + 4 + 16);
   });
 
+  it('gives a range bounds that include no neighbouring tile', () => {
+    for (const range of computeTileRanges(TRIAL_BBOX, 0, 26)) {
+      expect(computeTileRanges(computeTileRangeBbox(range), range.z, range.z)).toEqual([range]);
+    }
+  });
+
   it('covers the bounding box at every level', () => {
     for (const range of computeTileRanges(TRIAL_BBOX, 0, 24)) {
       const [west, south, east, north] = computeTileRangeBbox(range);
