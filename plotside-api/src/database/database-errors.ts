@@ -8,7 +8,8 @@ const DEADLOCK_DETECTED = '40P01';
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
 const NETWORK_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** `pg` gives its own connection errors no code. */
-const CONNECTION_ERROR_MESSAGE = /^Connection terminated|trying to connect$|is not queryable$/;
+const CONNECTION_ERROR_MESSAGE =
+  /^Connection terminated|trying to connect$|is not queryable$|read timeout$/;
 
 /** Returns the driver's error. Drizzle's wrapper quotes the query parameters in its message. */
 export function unwrapQueryError(error: unknown): unknown {

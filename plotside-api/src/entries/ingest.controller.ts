@@ -4,7 +4,6 @@ import {
   batchResponseSchema,
   MAX_ENTRY_BODY_BYTES,
   revisionIdentitySchema,
-  revisionSchema,
   type BatchRequest,
   type BatchResponse,
   type Revision,
@@ -14,7 +13,7 @@ import { CurrentPrincipal, RequireDeviceToken } from '../auth/auth.decorators.ts
 import type { DevicePrincipal } from '../auth/principal.ts';
 import { DescribeRoute } from '../http/openapi.ts';
 import { AllowLargeBody } from '../http/request-body.ts';
-import { IngestService } from './ingest.service.ts';
+import { compiledRevisionSchema, IngestService } from './ingest.service.ts';
 
 @Controller('entries')
 @RequireDeviceToken()
@@ -26,7 +25,7 @@ export class IngestController {
   @DescribeRoute('Store one revision', revisionIdentitySchema)
   storeRevision(
     @CurrentPrincipal() device: DevicePrincipal,
-    @Body({ schema: revisionSchema }) revision: Revision,
+    @Body({ schema: compiledRevisionSchema }) revision: Revision,
   ): Promise<RevisionIdentity> {
     return this.ingest.storeRevision(device, revision);
   }

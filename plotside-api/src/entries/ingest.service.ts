@@ -8,9 +8,13 @@ import {
   type Revision,
   type RevisionIdentity,
 } from '@plotside/core';
+import { z } from 'zod';
 import type { DevicePrincipal } from '../auth/principal.ts';
 import type { Upload } from './append-plan.ts';
 import { RevisionStore } from './revision-store.ts';
+
+/** Compiled here and not in core, because the phone's JavaScript engine has no JIT compiler. */
+export const compiledRevisionSchema = z.compile(revisionSchema, { strict: true });
 
 function getIdentity({ id, revision, revisedAt }: Revision): RevisionIdentity {
   return { id, revision, revisedAt };
@@ -39,7 +43,7 @@ export class IngestService {
     const uploadsByTrialId = new Map<string, (Upload & { index: number })[]>();
     items.forEach((item, index) => {
       try {
-        const revision = parseInput(revisionSchema, item, 'entry');
+        const revision = parseInput(compiledRevisionSchema, item, 'entry');
         const uploads = uploadsByTrialId.get(revision.trialId) ?? [];
         uploads.push({ deviceId, revision, index });
         uploadsByTrialId.set(revision.trialId, uploads);

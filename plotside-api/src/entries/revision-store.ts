@@ -6,7 +6,7 @@ import { retryOnWriteConflict } from '../database/database-errors.ts';
 import { revisions, trials } from '../database/schema/index.ts';
 import { matchTrial, type TrialKey } from '../trials/trial-queries.ts';
 import { planAppend, type AppendPlan, type StoredRevision, type Upload } from './append-plan.ts';
-import { WriteCoalescer } from './write-coalescer.ts';
+import { QueryCoalescer } from '../database/query-coalescer.ts';
 
 type Rejections = AppendPlan['rejections'];
 
@@ -31,7 +31,7 @@ function matchEntries(placeholderName: string): SQL {
 export class RevisionStore {
   private readonly referencesQuery;
   private readonly appendStatement;
-  private readonly coalescer = new WriteCoalescer<Upload[], Rejections>(MAX_REQUESTS_PER_WRITE);
+  private readonly coalescer = new QueryCoalescer<Upload[], Rejections>(MAX_REQUESTS_PER_WRITE);
 
   constructor({ preparedOrm: orm }: Database) {
     // One scalar subquery per id keeps each lookup on its index, whatever the statistics say.

@@ -49,7 +49,7 @@ export class TilesService {
 
   async storeBasemap(key: TrialKey, request: IncomingMessage): Promise<Basemap> {
     const { bbox } = await getTrialRow(this.database.orm, key);
-    const basemap = await this.storage.useTemporaryPath(async (importPath) => {
+    return this.storage.useTemporaryPath(async (importPath) => {
       const { sha256, extent } = await this.storage.useTemporaryPath(async (uploadPath) => ({
         ...(await receiveUpload(request, MBTILES_FORMAT, uploadPath)),
         extent: await importMbtiles(uploadPath, importPath),
@@ -62,15 +62,11 @@ export class TilesService {
       }
       // The same file keeps its version, so phones keep their download. Trials share no file.
       const version = hash('sha256', sha256 + key.trialId).slice(0, 32);
-      await this.storage.commitFile(importPath, getBasemapKey(key.orgId, version));
-      return { version, ...extent, offlineBytes };
+      const basemap = { version, ...extent, offlineBytes };
+      const previous = await this.replaceBasemap(key, basemap, importPath);
+      if (previous) await this.deleteUnusedFile(key, previous.version);
+      return basemap;
     });
-
-    const previous = await this.replaceBasemap(key, basemap);
-    if (previous && previous.version !== basemap.version) {
-      await this.storage.deleteFile(getBasemapKey(key.orgId, previous.version));
-    }
-    return basemap;
   }
 
   async getBasemap(key: TrialKey): Promise<Basemap> {
@@ -88,15 +84,30 @@ export class TilesService {
   }
 
   /** Returns the trial's previous base map. */
-  private replaceBasemap(key: TrialKey, basemap: Basemap): Promise<Basemap | null> {
+  private replaceBasemap(
+    key: TrialKey,
+    basemap: Basemap,
+    importPath: string,
+  ): Promise<Basemap | null> {
     return this.database.runTransaction(async (transaction) => {
       const sequence = await issueTrialSequence(transaction, key.orgId);
       const previousRow = await getTrialRow(transaction, key);
+      await this.storage.commitFile(importPath, getBasemapKey(key.orgId, basemap.version));
       await transaction
         .update(trials)
         .set({ basemap, sequence, updatedAt: getDatabaseTime() })
         .where(matchTrial(key));
       return previousRow.basemap;
+    });
+  }
+
+  private deleteUnusedFile(key: TrialKey, version: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      // Takes the lock of `replaceBasemap`, because a concurrent upload can reinstate `version`.
+      await issueTrialSequence(transaction, key.orgId);
+      const { basemap } = await getTrialRow(transaction, key);
+      if (basemap?.version !== version)
+        await this.storage.deleteFile(getBasemapKey(key.orgId, version));
     });
   }
 }

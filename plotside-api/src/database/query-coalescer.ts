@@ -5,16 +5,17 @@ interface Group<Item, Result> {
 }
 
 /**
- * Runs one write per key at a time, and merges the items that arrive meanwhile into the next one.
- * Writers that would queue on a row lock thus share one connection and one commit.
+ * Runs one query per key at a time, and merges the items that arrive meanwhile into the next one.
+ * Concurrent requests thus share one round trip and, if they write, one commit. No item joins a
+ * query that has started, so no result is older than its request.
  */
-export class WriteCoalescer<Item, Result> {
+export class QueryCoalescer<Item, Result> {
   private readonly lastGroups = new Map<string, Group<Item, Result>>();
 
   constructor(private readonly maxGroupSize: number) {}
 
-  /** Resolves with the result of the group that includes `item`. `write` depends only on `key`. */
-  enqueueItem(key: string, item: Item, write: (items: Item[]) => Promise<Result>): Promise<Result> {
+  /** Resolves with the result of the group that includes `item`. `run` depends only on `key`. */
+  enqueueItem(key: string, item: Item, run: (items: Item[]) => Promise<Result>): Promise<Result> {
     const lastGroup = this.lastGroups.get(key);
     if (lastGroup && !lastGroup.isStarted && lastGroup.items.length < this.maxGroupSize) {
       lastGroup.items.push(item);
@@ -26,7 +27,7 @@ export class WriteCoalescer<Item, Result> {
       result: Promise.allSettled([lastGroup?.result])
         .then(() => {
           group.isStarted = true;
-          return write(group.items);
+          return run(group.items);
         })
         .finally(() => {
           if (this.lastGroups.get(key) === group) this.lastGroups.delete(key);
