@@ -44,13 +44,21 @@ export function createAxiosAdapter(handleRequest: RequestHandler): AxiosAdapter 
 /** Passes requests to the API process at `baseUrl`. */
 export function createHttpHandler(baseUrl: string): RequestHandler {
   return async ({ method, url, headers, body }) => {
-    const response = await fetch(baseUrl + url, { method, headers, body });
-    const isJson = response.headers.get('content-type')?.includes('json');
+    const response = await axios.request<Buffer>({
+      method,
+      url: baseUrl + url,
+      headers,
+      data: body,
+      responseType: 'arraybuffer',
+      validateStatus: () => true,
+      proxy: false,
+    });
+    const isJson = String(response.headers['content-type']).includes('json');
     return {
       status: response.status,
       // The Date header is omitted, because the process does not run on the virtual clock.
       headers: {},
-      body: isJson ? await response.json() : new Uint8Array(await response.arrayBuffer()),
+      body: isJson ? JSON.parse(response.data.toString()) : new Uint8Array(response.data),
     };
   };
 }

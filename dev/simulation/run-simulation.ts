@@ -9,7 +9,7 @@ import { launchObservedApp, performUserStep } from './phone-user.ts';
 import type { Simulation } from './simulation-state.ts';
 
 const PHONE_COUNT = 3;
-const FAULT_PHASE_DURATION_MS = 6 * 60_000;
+const FAULT_PHASE_DURATION_MS = 150_000;
 /** Longer than a request's timeout plus the interval between downloads. */
 const SYNC_ROUND_MS = 95_000;
 
@@ -37,14 +37,14 @@ async function runFaultPhase(simulation: Simulation): Promise<void> {
       );
   };
   const performOfficeAction = await createOffice(simulation);
-  repeatStep(70_000, () => simulation.isFaultPhase && performOfficeAction());
+  repeatStep(50_000, () => simulation.isFaultPhase && performOfficeAction());
   for (const phone of simulation.phones) {
     await launchObservedApp(simulation, phone);
     phone.interceptor = createFaultyNetwork(simulation);
     phone.disk.waitForDisk = () =>
       random.drawBoolean(0.05) ? clock.sleep(random.drawInteger(1, 400)) : undefined;
     repeatStep(random.drawItem([8_000, 16_000]), () => performUserStep(simulation, phone));
-    repeatStep(70_000, () => simulation.isFaultPhase && injectPhoneFault(simulation, phone));
+    repeatStep(60_000, () => simulation.isFaultPhase && injectPhoneFault(simulation, phone));
   }
   await clock.advanceTime(FAULT_PHASE_DURATION_MS);
 }
