@@ -15,8 +15,10 @@ import { RowGroup } from '../ui/RowGroup';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { SectionLabel } from '../ui/SectionLabel';
 import { DeviceInfoCard } from './DeviceInfoCard';
+import { MapDownloadSection } from './MapDownloadSection';
 
-export function SettingsScreen(): ReactElement {
+/** `trialId` is the trial from whose map the screen was opened, if any. */
+export function SettingsScreen({ trialId }: { trialId?: string }): ReactElement {
   const { session } = useOrganisation();
   const syncSummary = useSyncStatus(summariseSyncStatus);
   return (
@@ -43,6 +45,7 @@ export function SettingsScreen(): ReactElement {
           onPress={() => router.navigate('/receiver')}
         />
       </RowGroup>
+      <MapDownloadSection trialId={trialId} />
       <SectionLabel>{settingsStrings.deviceSection}</SectionLabel>
       <DeviceInfoCard />
     </ScreenLayout>

@@ -14,6 +14,7 @@ import { SyncBanner } from '../sync/SyncBanner';
 import { RoundButton } from '../ui/RoundButton';
 import { RowList } from '../ui/RowList';
 import { ScreenLayout } from '../ui/ScreenLayout';
+import { ContinueCard } from './ContinueCard';
 import { TrialRow } from './TrialRow';
 
 export function TrialListScreen(): ReactElement {
@@ -40,6 +41,7 @@ export function TrialListScreen(): ReactElement {
           <>
             <SyncBanner onPress={() => router.navigate('/sync')} />
             <DeviceWarnings />
+            <ContinueCard />
           </>
         }
         empty={

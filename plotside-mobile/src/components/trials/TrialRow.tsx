@@ -9,6 +9,7 @@ import { trialStrings } from '../../constants/strings/trials';
 import type { TrialListItem } from '../../services/trial.service';
 import { ListRow } from '../ui/ListRow';
 import { StatusTag } from '../ui/StatusTag';
+import { OfflineReadinessTag } from './OfflineReadinessTag';
 
 export function TrialRow({ trial, unsentCount }: TrialListItem): ReactElement {
   return (
@@ -21,6 +22,7 @@ export function TrialRow({ trial, unsentCount }: TrialListItem): ReactElement {
       }
     >
       <View className="mt-1 flex-row flex-wrap gap-1.5">
+        <OfflineReadinessTag trial={trial} />
         {trial.archived && (
           <StatusTag tone="neutral" icon={Archive} label={trialStrings.archived} />
         )}

@@ -4,6 +4,7 @@ export const settingsStrings = {
   recorderHint: 'Locks after 10 minutes without use',
   receiver: 'GNSS receiver',
   receiverHint: 'Connect one for centimetre accuracy',
+  mapSection: 'Offline maps',
   deviceSection: 'This phone',
   deviceFields: {
     organisation: 'Organisation',

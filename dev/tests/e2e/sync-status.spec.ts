@@ -1,0 +1,93 @@
+import { SEED_TRIALS } from '../../seed/trials.ts';
+import { HOLDER } from './pages/phone.ts';
+import { expect, test } from './support/capture-fixtures.ts';
+
+test('a refused entry fails with the server’s reason until "Retry now"', async ({
+  phone,
+  capture,
+  server,
+  expectServerEntries,
+}) => {
+  server.setFaults({ isRefusing: true });
+  await capture.openForm('101', 'Measure');
+  await capture.saveNumber('64');
+  await phone.tapButton('Back');
+  await phone.expectText('1 entry failed to send');
+  await phone.expectText('1 unsent');
+  await phone.checkScreen('trials-failed');
+
+  await phone.openSyncStatus();
+  await phone.expectSyncCounts({ failed: 1 });
+  await phone.expectText(/^Refused by the server: ./);
+  await phone.checkScreen('sync-failed');
+
+  server.setFaults({ isRefusing: false, isOffline: true });
+  await phone.tapButton('Retry now');
+  await phone.expectText(/^Can't reach server · Next attempt in \d+ s$/);
+  await phone.checkScreen('sync-unreachable');
+
+  server.setFaults({ isOffline: false });
+  await phone.tapButton('Retry now');
+  await phone.expectSyncCounts({ sent: 1 });
+  await phone.expectText(/^Last synced /);
+  await phone.checkScreen('sync-sent');
+  await expectServerEntries([{ labels: ['101'], value: 64 }]);
+});
+
+test('a revoked phone keeps its unsent entries and sends them after "Enrol again"', async ({
+  phone,
+  capture,
+  organisation,
+  expectServerEntries,
+}) => {
+  await phone.setAirplaneMode(true);
+  await capture.openForm('102', 'Note');
+  await capture.saveNote('Hare damage');
+  await organisation.admin.revokeDevice(phone.device.id);
+  await phone.setAirplaneMode(false);
+  await phone.expectText('Device removed by administrator');
+  await phone.restart();
+  await phone.expectText(/^Plot 102 · /);
+  await phone.checkScreen('removed');
+  expect(await organisation.listEntries()).toEqual([]);
+
+  await phone.tapButton('Enrol again');
+  await organisation.admin.approveDevice(await phone.readDeviceCode());
+  await expectServerEntries([{ labels: ['102'], text: 'Hare damage', recorderName: HOLDER.name }]);
+});
+
+test('low storage and a wrong clock are each warned of', async ({ phone }) => {
+  await phone.setStandIn('phone', { freeBytes: 499e6 });
+  await phone.suspendApp(7 * 60_000);
+  await phone.expectText(/^Only 499 MB of storage is free/);
+  await phone.expectText(/^This phone’s clock is 7 min fast/);
+  await phone.checkScreen('trials-warnings');
+});
+
+test.describe('without trials', () => {
+  test.use({ trials: [[], { scope: 'test' }] });
+
+  test('the trial list says where trials come from', async ({ phone }) => {
+    await phone.expectText(
+      'No trials assigned to this organisation yet — create them in the desktop tool.',
+    );
+    await phone.checkScreen('trials-empty');
+  });
+});
+
+test.describe('with a season of trials', () => {
+  test.use({ trials: [SEED_TRIALS, { scope: 'test' }], hasBasemaps: true });
+
+  test('the trial list and Settings show which trials lack their map', async ({ phone }) => {
+    await expect(phone.getText('Map not downloaded')).toHaveCount(2);
+    await expect(phone.getText('Ready without signal')).toHaveCount(2);
+    await phone.setAirplaneMode(true);
+    await phone.expectText('Offline · Everything is sent');
+    await phone.checkScreen('trials');
+
+    await phone.tapButton('Settings');
+    await expect(phone.getButton('Download map for this trial')).toHaveCount(2);
+    await phone.expectText(phone.device.id);
+    await phone.checkScreen('settings');
+  });
+});
