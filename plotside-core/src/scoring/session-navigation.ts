@@ -75,7 +75,7 @@ export function followPosition(session: ScoringSession, context: ScoringContext)
   const { positionPlotId, lastPlotId } = session;
   const hasTarget = positionPlotId !== null && positionPlotId !== lastPlotId;
   const step = hasTarget ? getFirstStep(context, positionPlotId) : null;
-  return { ...session, step, source: 'position', isTurnPending: false };
+  return { ...session, step, source: 'proposal', isTurnPending: false };
 }
 
 /** Goes to a step that the recorder asked for, and stays there. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { entryValueSchema, type Trait } from '../contract/index.ts';
-import type { Observation } from '../entries/index.ts';
+import { isOutOfRange, type Observation } from '../entries/index.ts';
 import type { PlotSummary } from './plot-summary.ts';
 import type { WalkingRoute } from './walking-route.ts';
 
@@ -34,7 +34,7 @@ export type PassedStep = z.output<typeof passedStepSchema>;
 export const scoringSessionSchema = z.object({
   /** Null at the end of the walking order, or while the position yields no target. */
   step: scoringStepSchema.nullable(),
-  source: z.enum(['order', 'tapped', 'position']),
+  source: z.enum(['order', 'tapped', 'proposal']),
   /** Whether the recorder has yet to confirm being at the step's plot. */
   isTurnPending: z.boolean(),
   /** Whether the position may not change the target, because the visit has begun. */
@@ -86,10 +86,10 @@ export interface ScoringContext {
   today: string;
 }
 
-export function findVisitItem(
-  items: readonly VisitItem[],
+export function findVisitItem<Item extends VisitItem>(
+  items: readonly Item[],
   step: ScoringStep | null,
-): VisitItem | undefined {
+): Item | undefined {
   return items.find((item) => item.key === step?.itemKey);
 }
 
@@ -100,4 +100,23 @@ export function selectTraitItems(items: readonly VisitItem[]): TraitItem[] {
 /** Whether every expected value of `trait` can be one digit. */
 export function isSingleDigitScale({ type, expectedMin = 0, expectedMax }: Trait): boolean {
   return type === 'numeric' && expectedMin >= 0 && expectedMax !== undefined && expectedMax <= 9;
+}
+
+/** The latest out-of-range value, not corrected since, on the current plot or the one before. */
+export function findFlaggedStep(
+  { history, step, lastPlotId }: ScoringSession,
+  items: readonly VisitItem[],
+): PassedStep | undefined {
+  const recentSaves = history.filter(
+    (passed) =>
+      passed.entryId && (passed.step.plotId === step?.plotId || passed.step.plotId === lastPlotId),
+  );
+  return [...new Map(recentSaves.map((passed) => [passed.entryId, passed])).values()]
+    .filter((passed) => {
+      const item = findVisitItem(items, passed.step);
+      return (
+        item?.kind === 'measurement' && isOutOfRange(item.trait, passed.reading?.value ?? undefined)
+      );
+    })
+    .at(-1);
 }

@@ -27,13 +27,17 @@ export type ScoringInput =
   | { type: 'key'; key: KeypadKey }
   | { type: 'value'; value: EntryValue }
   | { type: 'missing'; missingReason: string }
-  | { type: 'submit' | 'skip' | 'previous' | 'undo' | 'confirm-turn' }
+  /** `text` replaces the typed text: a scanner or a text field delivers its value whole. */
+  | { type: 'submit'; text?: string }
+  | { type: 'skip' | 'previous' | 'undo' | 'confirm-turn' }
   /** Any other button that the keys replace. It only arms the double-tap guard. */
   | { type: 'reveal-keys' };
 
 export type ScoringEvent =
   | (ScoringInput & { tapAtMs: number })
   | { type: 'text'; text: string }
+  /** `freeze` holds the target while a sheet or Entry capture is open. `stop` asks to leave. */
+  | { type: 'freeze' | 'stop' }
   | { type: 'select-plot'; plotId: string }
   | { type: 'position'; plotId: string | null }
   | { type: 'captured'; kind: 'photo' | 'sample'; plotId: string; entryId: string };
@@ -44,7 +48,8 @@ export type ScoringWrite =
   | { kind: 'delete'; entryId: string; step: ScoringStep };
 
 /** Why an event had no effect. `turn-pending` events apply once the turn is confirmed. */
-export type ScoringRefusal = 'half-typed' | 'turn-pending' | 'no-target' | 'other-trait';
+export type ScoringRefusal =
+  'half-typed' | 'turn-pending' | 'no-target' | 'other-trait' | 'not-a-number';
 
 export interface ScoringTransition {
   /** If there is a `write`, this holds only once that has committed. */
@@ -141,6 +146,10 @@ function applyEvent(
       return { session: followPosition({ ...session, positionPlotId: event.plotId }, context) };
     case 'reveal-keys':
       return { session };
+    case 'freeze':
+      return { session: { ...session, isTargetFrozen: step !== null } };
+    case 'stop':
+      return typedText ? refuse('half-typed') : { session };
     case 'confirm-turn':
       return { session: { ...session, isTurnPending: false } };
     case 'undo':
@@ -172,7 +181,12 @@ function applyEvent(
   const save = (value: EntryValue | null, missingReason: string | null = null): ScoringTransition =>
     saveReading(session, context, { step, item }, { value, missingReason });
   const typeText = (text: string): ScoringTransition => ({
-    session: { ...session, typedText: text, isTargetFrozen: session.isTargetFrozen || !!text },
+    session: {
+      ...session,
+      typedText: text,
+      isTargetFrozen: session.isTargetFrozen || !!text,
+      lastTap: null,
+    },
   });
   switch (event.type) {
     case 'missing':
@@ -187,8 +201,12 @@ function applyEvent(
         ? save(Number(event.key))
         : typeText(applyKeypadKey(typedText, event.key));
     case 'submit': {
-      const value = trait.type === 'numeric' ? parseDecimal(typedText) : typedText.trim() || null;
-      return value === null ? { session } : save(value);
+      const text = (event.text ?? typedText).trim();
+      if (!text) return { session };
+      if (trait.type === 'text') return save(text);
+      if (trait.type !== 'numeric') return refuse('other-trait');
+      const value = parseDecimal(text);
+      return value === null ? refuse('not-a-number') : save(value);
     }
   }
 }
@@ -215,7 +233,7 @@ export function reduceSession(
   if (isSoonAfter && (!isTyping || lastTap.isTypingGuarded)) {
     return { session: { ...session, lastTap: { ...lastTap, atMs } } };
   }
-  if (transition.refusal) return transition;
-  const tap = isTyping ? null : { atMs, isTypingGuarded: !FIXED_BUTTONS.includes(event.type) };
+  if (transition.refusal || isTyping) return transition;
+  const tap = { atMs, isTypingGuarded: !FIXED_BUTTONS.includes(event.type) };
   return { ...transition, session: { ...transition.session, lastTap: tap } };
 }

@@ -100,7 +100,7 @@ describe('following the position', () => {
     scorer.tapValue('2');
     expect(scorer.tapValue('3').refusal).toBe('no-target');
     moveTo('102');
-    expect(scorer.session).toMatchObject({ source: 'position', step: { plotId: '102' } });
+    expect(scorer.session).toMatchObject({ source: 'proposal', step: { plotId: '102' } });
     moveTo(null);
     expect(scorer.getStep()).toBeNull();
     expect(scorer.getValues()).toEqual(['202=2']);

@@ -1,15 +1,11 @@
 import type { FindingKind } from '@plotside/core';
-import { formatDate, formatInteger } from '../../utils/format';
+import { formatDate } from '../../utils/format';
 
 export const progressStrings = {
   title: 'Before leaving the field',
-  formatCount: (count: number, total: number): string =>
-    `${formatInteger(count)} of ${formatInteger(total)}`,
-  recorded: 'plots recorded',
-  formatOpenProgress: (count: string): string => `Progress: ${count}`,
+  recorded: 'Plots recorded',
   changeTrait: 'Change trait',
-  noTraitsTitle: 'No traits to score',
-  noTraitsReason: 'This trial’s protocol has no traits. Add them in the desktop tool.',
+  noTraitsReason: 'Add them in the desktop tool. Notes, photos and samples still work.',
   completeTitle: 'Nothing left to check',
   completeReason: 'Every plot is recorded, none is flagged, and no two recorders differ.',
   findingFilter: 'Plots to check',
@@ -33,13 +29,12 @@ export const progressStrings = {
     fromOtherDay: 'From another day',
     firstDay: 'First day of the round',
     formatQuestion: (traitName: string): string => `New round of ${traitName}?`,
-    questionReason: 'This round has values from two or more days ago. They are kept either way.',
+    questionReason: 'It has older values. They are kept either way.',
     continueRound: 'Continue round',
     startRound: 'New round',
   },
 
   heatMap: {
-    title: 'Heat map',
     show: 'Show heat map',
     hide: 'Hide heat map',
     noValues: 'No values for a heat map yet',

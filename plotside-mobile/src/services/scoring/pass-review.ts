@@ -5,6 +5,7 @@ import {
   type Plot,
   type PlotEntries,
   type Revision,
+  type Shift,
   type ShiftPlan,
 } from '@plotside/core';
 import type { EntryService } from '../entries/entry.service';
@@ -17,6 +18,24 @@ export interface ReviewedPlot extends PlotEntries<Revision> {
   isInPass: boolean;
   /** Whether the plot also displays a value that a shift leaves in place. */
   hasOtherValues: boolean;
+}
+
+export type ShiftRun = Omit<Shift, 'direction'>;
+
+/**
+ * The run after a tap on the row at `index`. The first tap takes every value from there on; a tap
+ * further down ends the run there; a tap on its first row clears it.
+ */
+export function selectRun(
+  plots: readonly ReviewedPlot[],
+  run: ShiftRun | null,
+  index: number,
+): ShiftRun | null {
+  if (run && index > run.firstIndex)
+    return { ...run, lastIndex: index === run.lastIndex ? index - 1 : index };
+  if (index === run?.firstIndex) return null;
+  const lastIndex = plots.map((plot) => plot.isInPass && plot.entries.length > 0).lastIndexOf(true);
+  return { firstIndex: index, lastIndex: run?.lastIndex ?? lastIndex };
 }
 
 /** Reads the last `passCount` passes up to the one that holds `plotId`. */

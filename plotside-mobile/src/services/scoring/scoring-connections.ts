@@ -9,10 +9,10 @@ import {
 } from '@plotside/core';
 import type { Clock } from '../../adapters/clock';
 import type { Unsubscribe } from '../../types/subscription';
-import type { LiveObservations } from '../entries/observation.service';
 import type { TargetService } from '../map/target.service';
 import type { TrialPositionService } from '../position/trial-position.service';
 import type { SessionRunner } from './session-runner';
+import type { LiveVisitItem } from './visit-items';
 
 /** Shows the session's plot on the map, and hands a tapped plot to the session. */
 export function connectTarget(
@@ -38,7 +38,7 @@ export function connectTarget(
     }
     const plot = session.step && getPlot(session.step.plotId);
     if (!plot || gatheredPlots.length > 0) return releaseTarget();
-    const source = session.source === 'position' ? 'proposal' : session.source;
+    const { source } = session;
     if (isSameTarget(frozenTarget, { source, plots: [plot] })) return;
     shownTarget = { source, plots: [plot] };
     target.setFrozenTarget(shownTarget);
@@ -90,17 +90,25 @@ export function connectPosition(
 /** Tells the session about each photo or sample that Entry capture saves on its plot. */
 export function connectCaptures(
   runner: SessionRunner,
-  { byPlot, store }: LiveObservations,
-  { kind, recorderId, clock }: { kind: 'photo' | 'sample'; recorderId: string; clock: Clock },
+  items: readonly LiveVisitItem[],
+  { recorderId, clock }: { recorderId: string; clock: Clock },
 ): Unsubscribe {
-  const connectedAt = formatTimestamp(clock.getTimeMs());
-  return store.subscribe(({ changedPlotIds }) => {
+  let stepShownAt = formatTimestamp(clock.getTimeMs());
+
+  function checkItem({ kind, live }: LiveVisitItem): void {
     const plotId = runner.store.getState().session.step?.plotId;
-    if (!plotId || !changedPlotIds.includes(plotId)) return;
-    const captured = byPlot
+    if (kind === 'measurement' || !plotId) return;
+    const entryId = live.byPlot
       .get(plotId)
-      ?.find((entry) => entry.recorderId === recorderId && entry.recordedAt >= connectedAt);
-    if (captured)
-      runner.dispatchEvent({ type: 'captured', kind, plotId, entryId: captured.entryId });
-  });
+      ?.find((entry) => entry.recorderId === recorderId && entry.recordedAt > stepShownAt)?.entryId;
+    if (entryId) runner.dispatchEvent({ type: 'captured', kind, plotId, entryId });
+  }
+
+  const subscriptions = [
+    ...items.map((item) => item.live.store.subscribe(() => checkItem(item))),
+    runner.store.subscribe(({ session }, previous) => {
+      if (session.step !== previous.session.step) stepShownAt = formatTimestamp(clock.getTimeMs());
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -5,6 +5,8 @@ import type { Preference } from '../preference.service';
 const scoringOptionsSchema = z.object({
   isSingleKey: z.boolean(),
   isReadingBack: z.boolean(),
+  /** Whether a hardware keyboard's input is a numeric trait's value instead of a stake's label. */
+  isKeyboardValue: z.boolean(),
   /** Whether the panel shows the treatment and earlier rounds' values, which can bias a score. */
   isRevealing: z.boolean(),
 });
@@ -37,6 +39,7 @@ const scoringRunSchema = z.object({
 });
 export type ScoringRun = z.output<typeof scoringRunSchema>;
 
+const switchSchema = z.boolean();
 const roundSchema = z.object({
   startDay: calendarDateSchema.nullable(),
   confirmedDay: calendarDateSchema.nullable(),
@@ -46,7 +49,12 @@ export function getOptionsPreference(recorderId: string): Preference<ScoringOpti
   return {
     key: ['scoring-options', recorderId],
     schema: scoringOptionsSchema,
-    defaultValue: { isSingleKey: false, isReadingBack: false, isRevealing: false },
+    defaultValue: {
+      isSingleKey: false,
+      isReadingBack: false,
+      isKeyboardValue: false,
+      isRevealing: false,
+    },
   };
 }
 
@@ -68,4 +76,8 @@ export function getRoundPreference(trialId: string, traitId: string): Preference
     schema: roundSchema,
     defaultValue: FIRST_ROUND,
   };
+}
+
+export function getHeatMapPreference(recorderId: string, trialId: string): Preference<boolean> {
+  return { key: ['heat-map', recorderId, trialId], schema: switchSchema, defaultValue: false };
 }

@@ -3,6 +3,7 @@ import {
   computeOrderFrom,
   createWalkingRoute,
   findCornerPlot,
+  predictWalkingRoute,
   type LonLat,
   type Plot,
   type Trait,
@@ -10,7 +11,7 @@ import {
   type WalkingRoute,
 } from '@plotside/core';
 import type { ScoringPlan, ScoringRun } from './scoring-preferences';
-import { CAPTURE_KINDS, getTraitItemKey } from './visit-items';
+import { getTraitItemKey, listItemChoices } from './visit-items';
 
 /** A run that has not started yet. */
 export interface ScoringSetup {
@@ -19,8 +20,6 @@ export interface ScoringSetup {
   /** The head of `route`, unless an unfinished run carries on. */
   firstPlot: Plot;
 }
-
-export type OrderDirection = 'isFirstPassReversed' | 'isPassOrderReversed';
 
 interface SetupDefaults {
   /** Not empty. */
@@ -31,6 +30,10 @@ interface SetupDefaults {
   /** The plot that the card names. */
   targetPlot: Plot | null;
   position: LonLat | null;
+}
+
+function getLastOrder(plots: readonly Plot[], lastRun: ScoringRun | null): WalkingOrderOptions {
+  return lastRun?.plan.order ?? { axis: chooseWalkingAxis(plots), isSerpentine: true };
 }
 
 function applyOrder(
@@ -56,13 +59,17 @@ export function startSetupAt(
   });
 }
 
+/** At a corner, a reversal would lead out of the trial, so it moves to the opposite corner. */
 export function toggleSetupOrder(
   plots: readonly Plot[],
   { plan, route, firstPlot }: ScoringSetup,
-  option: OrderDirection | 'isSerpentine',
+  option: 'isSerpentine' | 'isFirstPassReversed' | 'isPassOrderReversed',
 ): ScoringSetup {
   const order = computeOrderFrom(plots, route, firstPlot);
-  return applyOrder(plots, plan, { ...order, [option]: !order[option] });
+  const isAtCorner =
+    createWalkingRoute(plots, { ...order, startPlotId: undefined }).plots[0] === firstPlot;
+  const startPlotId = isAtCorner ? undefined : firstPlot.id;
+  return applyOrder(plots, plan, { ...order, startPlotId, [option]: !order[option] });
 }
 
 /**
@@ -77,8 +84,8 @@ export function createDefaultSetup(defaults: SetupDefaults): ScoringSetup {
     isFollowingPosition: false,
     isSkippingRecorded: false,
     ...lastRun?.plan,
-    order: lastRun?.plan.order ?? { axis: chooseWalkingAxis(plots), isSerpentine: true },
-    itemKeys: isSameVisit ? lastRun.plan.itemKeys : [stickyKey ?? CAPTURE_KINDS[0]],
+    order: getLastOrder(plots, lastRun),
+    itemKeys: isSameVisit ? lastRun.plan.itemKeys : [stickyKey ?? listItemChoices([])[0]!.key],
   };
   const stoppedPlotId =
     isSameVisit && lastRun.day === defaults.today && lastRun.session.step?.plotId;
@@ -91,4 +98,19 @@ export function createDefaultSetup(defaults: SetupDefaults): ScoringSetup {
   const setup = applyOrder(plots, plan, { axis, isSerpentine });
   const corner = position && findCornerPlot(setup.route, position);
   return corner && corner !== setup.firstPlot ? startSetupAt(plots, plan, corner) : setup;
+}
+
+/** Returns a function that takes each plot saved outside the panel, and names the one after it. */
+export function createNextPlotPredictor(
+  plots: readonly Plot[],
+  getLastRun: () => ScoringRun | null,
+): (savedPlot: Plot) => Plot | undefined {
+  let route: WalkingRoute | undefined;
+  let previousPlot: Plot | undefined;
+  return (savedPlot) => {
+    route ??= createWalkingRoute(plots, getLastOrder(plots, getLastRun()));
+    route = predictWalkingRoute(plots, route, previousPlot, savedPlot);
+    previousPlot = savedPlot;
+    return route.getNeighbour(savedPlot.id, 1);
+  };
 }

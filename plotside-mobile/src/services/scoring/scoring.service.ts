@@ -13,7 +13,6 @@ import {
   type ScoringSession,
   type ScoringWrite,
   createWalkingRoute,
-  type VisitItem,
   type WalkingRoute,
 } from '@plotside/core';
 import { createStore } from 'zustand/vanilla';
@@ -23,6 +22,7 @@ import type { Speech } from '../../adapters/speech';
 import { scoringStrings } from '../../constants/strings/scoring';
 import type { Unsubscribe } from '../../types/subscription';
 import type { EntryChange } from '../entries/revision-builder';
+import { getLastVisitPreference } from '../map/map-preferences';
 import type { OrganisationServices } from '../organisation-services';
 import type { ReadonlyStore } from '../service-context';
 import type { OpenTrial } from '../trial.service';
@@ -35,7 +35,7 @@ import {
 } from './scoring-preferences';
 import type { ScoringSetup } from './scoring-setup';
 import { createSessionRunner, type AppliedTransition, type SessionRunner } from './session-runner';
-import { loadVisitItems } from './visit-items';
+import { loadVisitItems, type LiveVisitItem } from './visit-items';
 
 /** Typed text is stored after this pause, so that its write is not in the way of the save. */
 const TYPING_PAUSE_MS = 800;
@@ -43,14 +43,14 @@ const TYPING_PAUSE_MS = 800;
 export interface ActiveRun {
   plan: ScoringPlan;
   route: WalkingRoute;
-  items: readonly VisitItem[];
+  items: readonly LiveVisitItem[];
   startedAt: string;
 }
 
 /** One recorder's scoring of one trial. */
 export interface ScoringService {
-  /** `run` is null while the panel is closed. `isLoaded` follows the first `loadTrial`. */
-  store: ReadonlyStore<{ run: ActiveRun | null; isLoaded: boolean }>;
+  /** `run` is null while the panel is closed. */
+  store: ReadonlyStore<{ run: ActiveRun | null }>;
   runner: SessionRunner;
   /** Resumes the stored run, if it is open. Call again whenever the office changes the trial. */
   loadTrial(openTrial: OpenTrial): Promise<void>;
@@ -61,6 +61,10 @@ export interface ScoringService {
   /** Gives the next `pressInput` the touch's own time, which a busy JavaScript thread cannot skew. */
   recordTouch(timestampMs: number): void;
   pressInput(input: ScoringInput): void;
+  /** Saves text that arrived whole, from a scanner or a text field. */
+  submitText(text: string): void;
+  /** Call from each other button after which the keys appear, so a double tap presses none. */
+  guardKeys(): void;
   getContext(run: ActiveRun): ScoringContext;
 }
 
@@ -79,7 +83,7 @@ export interface ScoringDependencies extends Pick<
 
 export function createScoringService(dependencies: ScoringDependencies): ScoringService {
   const { trialId, recorderId, clock, haptics, entries, preferences, reportError } = dependencies;
-  const store = createStore(() => ({ run: null as ActiveRun | null, isLoaded: false }));
+  const store = createStore(() => ({ run: null as ActiveRun | null }));
   const runPreference = getRunPreference(recorderId, trialId);
   const optionsPreference = getOptionsPreference(recorderId);
   const getToday = (): string => getCalendarDay(clock.getTimeMs());
@@ -143,12 +147,18 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     const haptic = chooseHaptic(transition);
     if (haptic) haptics.playHaptic(haptic);
     speakText(composeReadBack(transition, run.items, openTrial.getPlot));
-    if (write || event?.type === 'position') return;
+    if (write) return;
     const storeRun = (): void =>
       void preferences.setValue(runPreference, serialiseRun(run, session));
-    cancelStoreTimer?.();
-    if (session.typedText === previous.typedText || !session.typedText) storeRun();
-    else cancelStoreTimer = clock.startTimer(storeRun, TYPING_PAUSE_MS);
+    const hasMoved =
+      session.step !== previous.step || session.isTurnPending !== previous.isTurnPending;
+    if (!event || (hasMoved && event.type !== 'position')) {
+      cancelStoreTimer?.();
+      storeRun();
+    } else if (session.typedText !== previous.typedText) {
+      cancelStoreTimer?.();
+      cancelStoreTimer = clock.startTimer(storeRun, TYPING_PAUSE_MS);
+    }
   }
 
   const runner = createSessionRunner({
@@ -163,8 +173,12 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     commitWrite: (write, session) => {
       cancelStoreTimer?.();
       const storedRun = serialiseRun(store.getState().run!, session);
+      const lastVisit = { trialId, plotId: (session.step ?? write.step).plotId };
       return entries.applyChanges([convertWrite(write)], {
-        preferences: [preferences.createWrite(runPreference, storedRun)],
+        preferences: [
+          preferences.createWrite(runPreference, storedRun),
+          preferences.createWrite(getLastVisitPreference(recorderId), lastVisit),
+        ],
       });
     },
     onTransition: handleTransition,
@@ -174,6 +188,12 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
       reportError(error);
     },
   });
+
+  function pressInput(input: ScoringInput): void {
+    const tapAtMs = touchAtMs ?? clock.getMonotonicMs();
+    touchAtMs = null;
+    runner.dispatchEvent({ ...input, tapAtMs });
+  }
 
   function openRun(
     run: ActiveRun,
@@ -187,10 +207,11 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
   }
 
   function stopScoring(): Promise<void> {
+    runner.dispatchEvent({ type: 'stop' });
     return runner.replaceSession((session) => {
       const { run } = store.getState();
       // The panel stays open for as long as it holds a value that is not saved.
-      if (!run || runner.store.getState().failure) return session;
+      if (!run || session.typedText || runner.store.getState().failure) return session;
       cancelStoreTimer?.();
       void preferences.setValue(runPreference, { ...serialiseRun(run, session), isOpen: false });
       store.setState({ run: null });
@@ -219,8 +240,10 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     runner,
     getContext,
     stopScoring,
-    loadTrial: (loadedTrial) =>
-      loadTrial(loadedTrial).finally(() => store.setState({ isLoaded: true })),
+    loadTrial,
+    pressInput,
+    submitText: (text) => pressInput({ type: 'submit', text }),
+    guardKeys: () => pressInput({ type: 'reveal-keys' }),
     async startScoring({ plan, route, firstPlot }) {
       const items = await loadVisitItems(dependencies, openTrial, plan.itemKeys);
       // Values that this run walks past must stay out of a shift.
@@ -238,11 +261,6 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     },
     recordTouch(timestampMs) {
       touchAtMs = timestampMs;
-    },
-    pressInput(input) {
-      const tapAtMs = touchAtMs ?? clock.getMonotonicMs();
-      touchAtMs = null;
-      runner.dispatchEvent({ ...input, tapAtMs });
     },
   };
 }

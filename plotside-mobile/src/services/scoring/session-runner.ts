@@ -41,7 +41,7 @@ interface RunnerOptions {
   onFailure(error: unknown): void;
 }
 
-const isTap = (event: ScoringEvent): boolean => 'tapAtMs' in event;
+const isTap = (event: ScoringEvent): boolean => 'tapAtMs' in event && event.type !== 'reveal-keys';
 
 export function createSessionRunner(options: RunnerOptions): SessionRunner {
   const store = createStore<RunnerState>(() => ({
@@ -55,18 +55,19 @@ export function createSessionRunner(options: RunnerOptions): SessionRunner {
   let pendingWrite: Promise<void> | null = null;
   let isProcessing = false;
 
-  function adoptTransition(event: ScoringEvent, transition: ScoringTransition): void {
+  function adoptTransition(event: ScoringEvent | null, transition: ScoringTransition): void {
     const { session: previous, refusal: previousRefusal } = store.getState();
     const { session } = transition;
     let refusal = transition.refusal;
-    if (refusal === 'turn-pending') {
+    if (event && refusal === 'turn-pending') {
       heldTaps.push(event);
-    } else if (!session.isTurnPending && heldTaps.length > 0) {
+    } else if (heldTaps.length > 0 && (!session.isTurnPending || session.step !== previous.step)) {
       const taps = heldTaps.splice(0);
-      if (event.type === 'confirm-turn') queue.unshift(...taps);
+      if (event?.type === 'confirm-turn') queue.unshift(...taps);
       else refusal = 'no-target';
     }
-    const isRefusalKept = event.type === 'position' || heldTaps.length > 0;
+    const isRefusalKept =
+      event?.type === 'position' || event?.type === 'reveal-keys' || heldTaps.length > 0;
     store.setState({ session, refusal: refusal ?? (isRefusalKept ? previousRefusal : null) });
     options.onTransition({ ...transition, refusal, previous, event });
   }
@@ -121,9 +122,7 @@ export function createSessionRunner(options: RunnerOptions): SessionRunner {
       while (pendingWrite) await pendingWrite;
       const previous = store.getState().session;
       const session = getSession(previous);
-      heldTaps.length = 0;
-      store.setState({ session, refusal: null });
-      options.onTransition({ session, previous, event: null });
+      if (session !== previous) adoptTransition(null, { session });
     },
     retryWrite: clearFailure,
     discardWrite() {

@@ -1,40 +1,91 @@
-import { getRoundStartAt, summarisePlot, type Trait, type VisitItem } from '@plotside/core';
+import {
+  getRoundStartAt,
+  summarisePlot,
+  type PlotSummary,
+  type Trait,
+  type TraitItem,
+  type VisitItem,
+} from '@plotside/core';
 import memoizeOne from 'memoize-one';
+import type { LiveObservations } from '../entries/observation.service';
 import type { OrganisationServices } from '../organisation-services';
 import type { OpenTrial } from '../trial.service';
-import { getRoundPreference } from './scoring-preferences';
+import { getRoundPreference, type ScoringOptions } from './scoring-preferences';
 
-/** The visit items that are not traits. Each kind is also its item's key. */
-export const CAPTURE_KINDS = ['photo', 'sample'] as const;
+type CaptureItem = Exclude<VisitItem, TraitItem>;
+
+/** A visit item before its values are loaded. */
+type ItemChoice = Pick<TraitItem, 'key' | 'kind' | 'trait'> | CaptureItem;
+
+interface LiveTraitItem extends TraitItem {
+  /** What the plot displayed before the current round began. */
+  getEarlierSummary(plotId: string): PlotSummary;
+}
+
+export type LiveVisitItem = (LiveTraitItem | CaptureItem) & { live: LiveObservations };
 
 export function getTraitItemKey(trait: Trait): string {
   return `trait/${trait.id}`;
 }
 
-/** Resolves `itemKeys` in their order, leaving out traits that the protocol no longer has. */
-export async function loadVisitItems(
-  { observations, preferences }: Pick<OrganisationServices, 'observations' | 'preferences'>,
-  { trial, traits }: Pick<OpenTrial, 'trial' | 'traits'>,
-  itemKeys: readonly string[],
-): Promise<VisitItem[]> {
-  async function loadItem(key: string): Promise<VisitItem[]> {
-    const trait = traits.find((candidate) => getTraitItemKey(candidate) === key);
-    if (!trait) return CAPTURE_KINDS.filter((kind) => kind === key).map((kind) => ({ key, kind }));
-    const subject = { trialId: trial.id, kind: 'measurement', traitId: trait.id } as const;
-    const { byPlot } = await observations.loadObservations(subject);
-    const roundPreference = getRoundPreference(trial.id, trait.id);
-    const getStartAt = memoizeOne(getRoundStartAt);
-    const item: VisitItem = {
-      key,
+export function listItemChoices(traits: readonly Trait[]): ItemChoice[] {
+  return [
+    ...traits.map((trait): ItemChoice => ({
+      key: getTraitItemKey(trait),
       kind: 'measurement',
       trait,
-      getObservations: (plotId) => byPlot.get(plotId) ?? [],
-      getSummary: (plotId) => {
-        const { startDay } = preferences.getValue(roundPreference);
-        return summarisePlot(trait, byPlot.get(plotId), getStartAt(startDay));
+    })),
+    { key: 'photo', kind: 'photo' },
+    { key: 'sample', kind: 'sample' },
+  ];
+}
+
+/** Keeps the order of `itemKeys`, and leaves out traits that the protocol no longer has. */
+export function resolveItemChoices(
+  traits: readonly Trait[],
+  itemKeys: readonly string[],
+): ItemChoice[] {
+  const choices = listItemChoices(traits);
+  return itemKeys.flatMap((itemKey) => choices.filter(({ key }) => key === itemKey));
+}
+
+/** Whether a hardware keyboard's input is the item's value. Otherwise it is a stake's label. */
+export function isKeyboardItem(item: ItemChoice, { isKeyboardValue }: ScoringOptions): boolean {
+  const type = item.kind === 'measurement' && item.trait.type;
+  return type === 'text' || (type === 'numeric' && isKeyboardValue);
+}
+
+export function loadVisitItems(
+  { observations, preferences }: Pick<OrganisationServices, 'observations' | 'preferences'>,
+  { trial: { id: trialId }, traits }: OpenTrial,
+  itemKeys: readonly string[],
+): Promise<LiveVisitItem[]> {
+  async function loadItem(choice: ItemChoice): Promise<LiveVisitItem> {
+    if (choice.kind !== 'measurement') {
+      return {
+        ...choice,
+        live: await observations.loadObservations({ trialId, kind: choice.kind }),
+      };
+    }
+    const { kind, trait } = choice;
+    const live = await observations.loadObservations({ trialId, kind, traitId: trait.id });
+    const roundPreference = getRoundPreference(trialId, trait.id);
+    const convertStartDay = memoizeOne(getRoundStartAt);
+    const getStartAt = (): string =>
+      convertStartDay(preferences.getValue(roundPreference).startDay);
+    const getObservations: TraitItem['getObservations'] = (plotId) => live.byPlot.get(plotId) ?? [];
+    return {
+      ...choice,
+      live,
+      getObservations,
+      getSummary: (plotId) => summarisePlot(trait, getObservations(plotId), getStartAt()),
+      getEarlierSummary: (plotId) => {
+        const earlier = getObservations(plotId).filter(
+          ({ recordedAt }) => recordedAt < getStartAt(),
+        );
+        return summarisePlot(trait, earlier, getRoundStartAt(null));
       },
     };
-    return [item];
   }
-  return (await Promise.all(itemKeys.map(loadItem))).flat();
+  return Promise.all(resolveItemChoices(traits, itemKeys).map(loadItem));
 }

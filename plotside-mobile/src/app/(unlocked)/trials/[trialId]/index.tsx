@@ -1,1 +1,1 @@
-export { TrialMapScreen as default } from '../../../../components/map/TrialMapScreen';
+export { ScoringMapScreen as default } from '../../../../components/scoring/ScoringMapScreen';
