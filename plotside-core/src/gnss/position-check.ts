@@ -15,6 +15,9 @@ export const MAX_OFFSET_DISAGREEMENT_M = 0.2;
 const NEGLIGIBLE_OFFSET_M = 0.1;
 const MIN_CORNER_SEPARATION_M = 20;
 const CORNER_SEARCH_PLOT_COUNT = 16;
+const PLOTS_PER_CORNER = 4;
+/** Exceeds the usual differences between datums, which reach 2.3 m. */
+const MAX_DATUM_SHIFT_M = 2.5;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
@@ -43,6 +46,18 @@ export type PositionCheck =
       second: CornerMeasurement;
       disagreementM: number;
     };
+
+/** The plots on whose corner a user may be standing when a receiver reports `point`. */
+export function findCandidatePlots(plotIndex: PlotIndex, point: LonLat): Plot[] {
+  const { unprojectPoint } = createLocalProjection(point);
+  const plots = plotIndex.findPlotsInBbox([
+    ...unprojectPoint([-MAX_DATUM_SHIFT_M, -MAX_DATUM_SHIFT_M]),
+    ...unprojectPoint([MAX_DATUM_SHIFT_M, MAX_DATUM_SHIFT_M]),
+  ]);
+  return plots.length >= PLOTS_PER_CORNER
+    ? plots
+    : plotIndex.findNearestPlots(point, PLOTS_PER_CORNER);
+}
 
 /** The nearest corner of the plot that contains `point` or, in an alley, of any plot. */
 export function findNearestCorner(plotIndex: PlotIndex, point: LonLat): PlotCorner | null {

@@ -4,6 +4,7 @@ import {
   addCornerMeasurement,
   applyOffset,
   computeMinCornerSeparationM,
+  findCandidatePlots,
   findMeasurementProblem,
   findNearestCorner,
   getCompassPoint,
@@ -22,6 +23,16 @@ function measureShiftedCorner(cornerEastM, [shiftEastM, shiftNorthM], fixMode = 
   const corner = findNearestCorner(plotIndex, unprojectPoint([cornerEastM, -0.1]));
   return measureCorner(corner, buildFix([cornerEastM + shiftEastM, shiftNorthM], { fixMode }));
 }
+
+describe('findCandidatePlots', () => {
+  it('includes the true corner under a datum shift of 2.3 m', () => {
+    expect(findCandidatePlots(plotIndex, unprojectPoint([11.5 + 2.3, 0]))).toContain(plots[5]);
+  });
+
+  it('gives the nearest plots to a user who is outside the trial', () => {
+    expect(findCandidatePlots(plotIndex, unprojectPoint([-50, 0]))).toEqual(plots.slice(0, 4));
+  });
+});
 
 describe('findNearestCorner', () => {
   it('takes the nearest corner of the tapped plot', () => {

@@ -24,8 +24,12 @@ function formatDistance(distanceM: number, decimalCount: number): string {
   return `${formatInteger(Math.round(distanceM / 1_000))} km`;
 }
 
+function formatOffsetLength(offset: LocalPoint): string {
+  return formatDistance(Math.hypot(...offset), 2);
+}
+
 function formatOffset(offset: LocalPoint): string {
-  return `${formatDistance(Math.hypot(...offset), 2)} ${DIRECTIONS[getCompassPoint(offset)]}`;
+  return `${formatOffsetLength(offset)} ${DIRECTIONS[getCompassPoint(offset)]}`;
 }
 
 export const positionStrings = {
@@ -180,15 +184,14 @@ export const positionCheckStrings = {
     message: 'Even an RTK fix can be a whole plot out if the layout was surveyed differently.',
   },
   startCheck: 'Check position',
-  formatStep: (cornerNumber: number): string => `Corner ${cornerNumber} of 2`,
+  firstCorner: 'First corner',
+  secondCorner: 'Second corner',
   firstInstruction:
-    'Hold the antenna over a staked plot corner, then tap that corner on the map. Go by the stake, not the blue dot.',
-  formatSecondInstruction: (minDistanceM: number): string =>
-    `To correct it, do the same on a corner at least ${Math.ceil(minDistanceM)} m away.`,
-  formatFirstResult: (offset: LocalPoint): string =>
-    `The first corner was ${formatDistance(Math.hypot(...offset), 2)} out.`,
+    'Stand on a staked plot corner and tap that corner on the map. Go by the stake, not by the blue dot.',
+  formatSecondInstruction: (firstOffset: LocalPoint, minDistanceM: number): string =>
+    `The first corner was ${formatOffsetLength(firstOffset)} out. To correct that, stand on a corner at least ${Math.ceil(minDistanceM)} m away and tap it.`,
   formatCornerOffset: (plotLabel: string, offset: LocalPoint): string =>
-    `This corner of ${plotLabel} is mapped ${formatOffset(offset)} of you`,
+    `This corner of ${plotLabel} is mapped ${formatOffset(offset)} of you. Hold the antenna over the stake and measure.`,
   measureCorner: 'Measure this corner',
   measurementProblems: {
     'no-corner': 'Tap a corner on the map',
@@ -198,7 +201,7 @@ export const positionCheckStrings = {
   },
   matchedTitle: 'The receiver matches the plots',
   formatMatched: (offset: LocalPoint): string =>
-    `The corner is ${formatDistance(Math.hypot(...offset), 2)} out, so no offset is needed.`,
+    `The corner is ${formatOffsetLength(offset)} out, so no offset is needed.`,
   done: 'Done',
   agreedTitle: 'Both corners agree',
   formatAgreed: (offset: LocalPoint): string =>
@@ -208,8 +211,7 @@ export const positionCheckStrings = {
   formatDisagreed: (disagreementM: number): string =>
     `They differ by ${formatDistance(disagreementM, 2)}; the limit is ${MAX_OFFSET_DISAGREEMENT_M} m. Check that you tapped the corners you stood on. If you did, the layout needs correcting in the desktop tool.`,
   startAgain: 'Start again',
-  formatOffsetChip: (offset: LocalPoint): string =>
-    `Offset ${formatDistance(Math.hypot(...offset), 2)}`,
+  formatOffsetChip: (offset: LocalPoint): string => `Offset ${formatOffsetLength(offset)}`,
   appliedTitle: 'Offset applied',
   formatApplied: (offset: LocalPoint): string =>
     `This receiver’s position is shifted ${formatOffset(offset)} on this trial. Check again if the base station or the corrections change.`,

@@ -1,0 +1,1 @@
+export { PositionCheckScreen as default } from '../../../../components/position/PositionCheckScreen';
