@@ -51,17 +51,18 @@ export function convertToContractError(error: unknown, request: FastifyRequest):
     : new ContractError('internal_error', `Internal server error (request id: ${request.id})`);
 }
 
-export function sendContractError(reply: FastifyReply, error: ContractError): void {
+export function sendContractError(
+  reply: FastifyReply,
+  error: ContractError,
+  body = JSON.stringify(error),
+  contentType = 'application/json',
+): void {
   // Discards the unread body. Closing the socket instead can reset it before the client has read
   // the response, and a phone would retry that for ever as a network error.
   reply.request.raw.resume();
   reply.removeHeader('connection');
   if (error.status === HttpStatus.UNAUTHORIZED) reply.header('www-authenticate', 'Bearer');
-  reply
-    .status(error.status)
-    .type('application/json')
-    .header('cache-control', 'no-store')
-    .send(error.toJSON());
+  reply.status(error.status).type(contentType).header('cache-control', 'no-store').send(body);
 }
 
 @Catch()

@@ -1,0 +1,86 @@
+import { stringify } from 'csv-stringify/sync';
+import type { BrapiQuery } from './brapi-query.ts';
+import { createListResponse, type BrapiResponse, type Page } from './brapi-response.ts';
+import type { PlotRecord } from './entry-queries.ts';
+import { getObservationDbId } from './resources/entries.ts';
+import { getVariableDbId } from './resources/identifiers.ts';
+import { findSeasonYear } from './resources/studies.ts';
+import { DESIGN_LEVELS, listLevelCodes } from './resources/units.ts';
+import type { Variable } from './study-queries.ts';
+
+/** Each observation is a row of its own, so repeated values are never merged. */
+export interface ObservationTable extends Page<PlotRecord> {
+  variables: Variable[];
+  /** The paging that was applied. */
+  paging: BrapiQuery;
+}
+
+type Columns<Value> = Record<string, (record: PlotRecord) => Value>;
+
+export const TABLE_DELIMITERS: Record<string, string> = { 'text/csv': ',', 'text/tsv': '\t' };
+
+/** The specification allows only certain names in `headerRow`. */
+const STANDARD_COLUMNS: Columns<string> = {
+  observationTimeStamp: ({ entry }) => entry.recordedAt,
+  studyDbId: ({ study }) => study.trial.id,
+  studyName: ({ study }) => study.trial.name,
+  year: ({ study }) => String(findSeasonYear(study.trial.season) ?? ''),
+  observationUnitDbId: ({ plot }) => plot.id,
+  observationUnitName: ({ plot }) => plot.label,
+  positionCoordinateX: ({ plot }) => String(plot.range),
+  positionCoordinateY: ({ plot }) => String(plot.row),
+  ...Object.fromEntries(
+    DESIGN_LEVELS.map(({ levelName }, index) => [
+      levelName,
+      ({ plot }: PlotRecord) => listLevelCodes(plot.attributes)[index] ?? '',
+    ]),
+  ),
+  plant: ({ entry }) => String(entry.subsampleNumber ?? 1),
+};
+
+const ADDITIONAL_COLUMNS: Columns<string | boolean | null> = {
+  observationDbId: getObservationDbId,
+  treatment: ({ plot }) => plot.treatment,
+  collector: ({ entry }) => entry.recorderName,
+  missingReason: ({ entry }) => entry.missingReason ?? null,
+  outOfRange: ({ entry }) => entry.outOfRange,
+};
+
+function createRows(
+  { items, variables }: ObservationTable,
+  columns: Columns<unknown>,
+): unknown[][] {
+  const cellGetters = Object.values(columns);
+  return items.map((record) => {
+    const { traitId = '', value = '' } = record.entry;
+    const recordedTrait = record.study.traits.get(traitId);
+    return [
+      ...cellGetters.map((getCell) => getCell(record)),
+      ...variables.map(({ trait }) => (trait === recordedTrait ? String(value) : '')),
+    ];
+  });
+}
+
+export function createTableResponse(table: ObservationTable): BrapiResponse {
+  const rows = { items: createRows(table, STANDARD_COLUMNS), totalCount: table.totalCount };
+  return createListResponse(rows, table.paging, {
+    headerRow: Object.keys(STANDARD_COLUMNS),
+    observationVariables: table.variables.map(({ trial, trait }) => ({
+      observationVariableDbId: getVariableDbId(trial, trait.id),
+      observationVariableName: trait.name,
+    })),
+    additionalInfo: Object.fromEntries(
+      Object.entries(ADDITIONAL_COLUMNS).map(([name, getCell]) => [name, table.items.map(getCell)]),
+    ),
+  });
+}
+
+export function formatDelimitedTable(table: ObservationTable, contentType: string): string {
+  const columns = { ...STANDARD_COLUMNS, ...ADDITIONAL_COLUMNS };
+  const header = [...Object.keys(columns), ...table.variables.map(({ trait }) => trait.name)];
+  return stringify([header, ...createRows(table, columns)], {
+    delimiter: TABLE_DELIMITERS[contentType],
+    quoted_match: /\r/,
+    cast: { boolean: (value) => String(value) },
+  });
+}
