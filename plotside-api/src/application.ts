@@ -19,6 +19,7 @@ import { registerOpenApi } from './http/openapi.ts';
 import { registerBodyParsers } from './http/request-body.ts';
 import { SchemaValidationPipe } from './http/validation.pipe.ts';
 import { createLogger, createNestLogger } from './operations/logger.ts';
+import { registerRosterSecurity } from './roster/http/security.ts';
 
 const SOCKET_IDLE_TIMEOUT_MS = 5 * 60_000;
 /** Node's limit on a request's headers. Longer parameters are thus refused by name, not by a 404. */
@@ -83,6 +84,7 @@ export async function createApplication(config: ServerConfig): Promise<NestFasti
       callback(null, request.url.startsWith('/roster') ? { origin: false } : BEARER_CORS_OPTIONS),
   });
   await application.register(fastifyCookie);
+  await registerRosterSecurity(server);
   await application.register(fastifyCompress, {
     encodings: ['gzip'],
     zlibOptions: { level: constants.Z_BEST_SPEED },

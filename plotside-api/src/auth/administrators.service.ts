@@ -54,6 +54,24 @@ export class AdministratorsService {
     throw new ContractError('invalid_input', message);
   }
 
+  /** Also ends their sessions. The row locks stop two administrators from removing each other. */
+  removeAdministrator(orgId: string, id: string): Promise<void> {
+    return this.database.runTransaction(async (transaction) => {
+      const rows = await transaction
+        .select({ id: administrators.id })
+        .from(administrators)
+        .where(eq(administrators.orgId, orgId))
+        .orderBy(administrators.id)
+        .for('update');
+      if (!rows.some((row) => row.id === id)) throw createNotFoundError('id', 'administrator', id);
+      if (rows.length === 1) {
+        const message = `id: The last administrator cannot be removed (value: ${quoteValue(id)})`;
+        throw new ContractError('invalid_input', message);
+      }
+      await transaction.delete(administrators).where(eq(administrators.id, id));
+    });
+  }
+
   /** Returns the administrator's id, or undefined if `email` or `password` is wrong. */
   async verifyPassword(email: string, password: string): Promise<string | undefined> {
     const [administrator] = await this.database.orm

@@ -33,6 +33,15 @@ export class DevicesService {
     return rows.map(toDeviceSummary);
   }
 
+  /** Finds the device whose `code` this organisation has already approved or denied. */
+  async findDeviceByCode(orgId: string, code: string): Promise<DeviceSummary | undefined> {
+    const [row] = await this.database.orm
+      .select()
+      .from(devices)
+      .where(and(eq(devices.orgId, orgId), eq(devices.code, code)));
+    return row && toDeviceSummary(row);
+  }
+
   renameDevice(orgId: string, id: string, name: string): Promise<DeviceSummary> {
     return this.updateDevice(orgId, id, { name });
   }

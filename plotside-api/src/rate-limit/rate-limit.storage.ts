@@ -1,5 +1,5 @@
 import type { ThrottlerStorage } from '@nestjs/throttler';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/database.ts';
 import { getDatabaseTime, getSingleRow } from '../database/query-helpers.ts';
 import { rateLimits } from '../database/schema/index.ts';
@@ -7,6 +7,10 @@ import { rateLimits } from '../database/schema/index.ts';
 /** Counts requests in PostgreSQL, so that a limit holds across processes and restarts. */
 export class RateLimitStorage implements ThrottlerStorage {
   constructor(private readonly database: Database) {}
+
+  async resetCounter(key: string): Promise<void> {
+    await this.database.orm.delete(rateLimits).where(eq(rateLimits.key, key));
+  }
 
   async increment(
     key: string,
