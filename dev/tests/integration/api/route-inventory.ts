@@ -50,7 +50,7 @@ export async function startInventoriedApi() {
     ]);
     const token = await application.get(SessionsService).createSession(id);
     const cookie = `${SESSION_COOKIE_NAME}=${token}`;
-    const page = await fetch(`${url}/roster`, { headers: { cookie } });
+    const page = await fetch(`${url}/roster/account`, { headers: { cookie } });
     const cookies = page.headers.getSetCookie().map((header) => header.split(';')[0]);
     const csrfToken = /name="_csrf" value="([^"]*)"/.exec(await page.text())?.[1];
     return {
