@@ -14,7 +14,7 @@ export class Phone {
     this.screen = page.locator('#root');
   }
 
-  static async install(context, { backendUrl, admin, isPanelHidden = true }) {
+  static async install(context, { backendUrl, admin, isPanelHidden }) {
     await context.addInitScript((options) => (globalThis.devOptions = options), {
       backendUrl,
       isPanelHidden,

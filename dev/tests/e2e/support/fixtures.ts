@@ -40,11 +40,15 @@ export const test = baseTest.extend({
   installApp: async ({ browser, appUrl, server, organisation }, use) => {
     const contexts = [];
     const uncaughtErrors = [];
-    await use(async (contextOptions = {}) => {
+    await use(async ({ isPanelHidden = true, ...contextOptions } = {}) => {
       const context = await browser.newContext({ baseURL: appUrl, ...contextOptions });
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
-      return Phone.install(context, { backendUrl: server.url, admin: organisation.admin });
+      return Phone.install(context, {
+        backendUrl: server.url,
+        admin: organisation.admin,
+        isPanelHidden,
+      });
     });
     await Promise.all(contexts.map((context) => context.close()));
     expect(uncaughtErrors).toEqual([]);

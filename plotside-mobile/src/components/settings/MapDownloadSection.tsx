@@ -9,11 +9,10 @@ import { SectionLabel } from '../ui/SectionLabel';
 export function MapDownloadSection({ trialId }: { trialId?: string }): ReactElement | null {
   const trials = useStore(useOrganisation().trials.store, (state) => state.trials);
   const listedTrials = trials
-    .filter((trial) => (trialId === undefined ? trial.basemap : trial.id === trialId))
-    .sort(
-      (left, right) =>
-        Number(left.archived) - Number(right.archived) || left.name.localeCompare(right.name),
-    );
+    .filter((trial) =>
+      trialId === undefined ? trial.basemap && !trial.archived : trial.id === trialId,
+    )
+    .sort((left, right) => left.name.localeCompare(right.name));
   if (listedTrials.length === 0) return null;
   return (
     <>
