@@ -17,7 +17,7 @@ const REVEAL_PLOTS_ACROSS = 6;
 /** A zoom that the recorder chose is kept while it shows no more than this many plots across. */
 const MAX_LEGIBLE_PLOTS_ACROSS = 12;
 const NEARBY_PLOT_COUNT = 9;
-const FIT_PADDING_PX = 20;
+const FIT_PADDING_PX = 12;
 const MIN_OPEN_HEIGHT_PX = 80;
 /** The central share of the uncovered area in which a revealed plot needs no camera move. */
 const SAFE_AREA_RATIO = 0.7;

@@ -1,5 +1,7 @@
+import { createMapFocusService } from '@plotside/mobile/src/services/map/map-focus.service';
 import { createTargetService } from '@plotside/mobile/src/services/map/target.service';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createStore } from 'zustand/vanilla';
 import { generatePlots } from '../../../support/generated-plots.ts';
 
 const plots = generatePlots({ rowCount: 5, rangeCount: 1, plotWidthM: 2, plotLengthM: 6 });
@@ -63,4 +65,20 @@ describe('the target', () => {
     service.setProposedPlot(plots[1]);
     expect(service.store.getState().target).toBe(target);
   });
+});
+
+describe('follow-me', () => {
+  it.each(['on', 'off', 'paused'])(
+    'is %s again once a plot found by search is saved',
+    (expectedMode) => {
+      const mapFocus = createMapFocusService(service);
+      mapFocus.store.setState({ followMode: expectedMode });
+      mapFocus.connectPosition(createStore(() => ({ proposedPlot: plots[0] })));
+      mapFocus.showPlot(plots[4]);
+      expect(mapFocus.store.getState().followMode).not.toBe('on');
+      service.completeSave([plots[4]]);
+      expect(mapFocus.store.getState().followMode).toBe(expectedMode);
+      expect(describeTarget()).toBe(expectedMode === 'off' ? null : 'proposal 101');
+    },
+  );
 });

@@ -91,8 +91,8 @@ describe('computeFitCamera', () => {
       plots,
     );
     expect(width).toBeLessThan(FRAME.width);
-    expect(top).toBeCloseTo(OPEN_AREA_CENTRE_Y - 230, 0);
-    expect(bottom).toBeCloseTo(OPEN_AREA_CENTRE_Y + 230, 0);
+    expect(top).toBeCloseTo(OPEN_AREA_CENTRE_Y - 238, 0);
+    expect(bottom).toBeCloseTo(OPEN_AREA_CENTRE_Y + 238, 0);
   });
 
   it('has no camera for a trial without plots', () => {

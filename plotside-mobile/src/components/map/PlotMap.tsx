@@ -113,7 +113,7 @@ export function PlotMap(props: PlotMapProps): ReactElement {
   }
 
   return (
-    <View testID="plot-map" className="flex-1 bg-divider" onLayout={handleLayout}>
+    <View testID="plot-map" className="flex-1 bg-outline" onLayout={handleLayout}>
       {paintedProps && size && <SceneView {...paintedProps} {...size} />}
     </View>
   );

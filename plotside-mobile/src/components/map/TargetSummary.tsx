@@ -112,7 +112,7 @@ export function TargetSummary({
         <AppText
           size={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'heading'}
           weight="bold"
-          className="shrink"
+          className="min-w-0 shrink"
         >
           {title}
         </AppText>

@@ -77,7 +77,7 @@ export function TrialMapScreen({
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       {!hasPanel && <MapHeader />}
-      <View className="flex-1 overflow-hidden bg-divider">
+      <View className="flex-1 overflow-hidden bg-outline">
         <View className="absolute inset-0">
           {bottomHeight > 0 && (
             <TrialMap

@@ -66,6 +66,8 @@ export function createCameraController(options: CameraControllerOptions): Camera
   const store = createStore<CameraView | null>(() => null);
   let frame: MapFrame | null = null;
   let focus: MapFocus | null = null;
+  /** Applies until the first focus or touch. */
+  let initialFocus: MapFocus | null = { kind: 'fit', plots };
   /** Where the camera is or, during a move, where it will end. */
   let currentCamera: MapCamera | null = null;
   let reportedCamera: MapCamera | null = null;
@@ -77,10 +79,11 @@ export function createCameraController(options: CameraControllerOptions): Camera
   function applyFocus(): void {
     if (!frame || isHeld) return;
     const view = store.getState();
-    const effectiveFocus = focus ?? (view ? null : { kind: 'fit' as const, plots });
+    const effectiveFocus = focus ?? initialFocus;
     const camera =
       effectiveFocus && computeFocusCamera({ plotIndex, frame, currentCamera }, effectiveFocus);
     if (!camera) return;
+    if (focus) initialFocus = null;
 
     const window = updateMapWindow(view?.window ?? null, camera, frame);
     const offset =
@@ -121,6 +124,7 @@ export function createCameraController(options: CameraControllerOptions): Camera
         return;
       }
       isHeld = true;
+      initialFocus = null;
       isUserControlled = true;
       // A tap resizes the card. Fitting the map again would move the plot that is tapped next.
       if (focus?.kind !== 'follow') focus = null;
@@ -128,6 +132,7 @@ export function createCameraController(options: CameraControllerOptions): Camera
     },
     handleDrag() {
       isUserControlled = true;
+      initialFocus = null;
       focus = null;
     },
     handleCameraChange(camera) {

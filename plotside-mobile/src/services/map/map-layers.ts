@@ -78,7 +78,7 @@ export function createPlotLayers(hasImagery: boolean): MapLayer[] {
   if (hasImagery) return [edgeLayer];
   const baseLayer = createFillLayer(
     { id: 'plot-base', source: 'plots' },
-    { 'fill-color': colors.card },
+    { 'fill-color': colors.divider },
   );
   return [baseLayer, edgeLayer];
 }
@@ -92,8 +92,8 @@ export function createPlotFillLayer(source: string): MapLayer {
 
 export const ROUTE_LAYERS: MapLayer[] = [
   ...createCasedLineLayers(selectPart('route', 'line'), {
-    'line-color': colors.ink.secondary,
-    'line-width': 2,
+    'line-color': colors.ink.primary,
+    'line-width': 3,
   }),
   {
     ...selectPart('route', 'line', '-arrows'),
@@ -103,12 +103,12 @@ export const ROUTE_LAYERS: MapLayer[] = [
       'symbol-placement': 'line',
       'symbol-spacing': 56,
       'text-field': '>',
-      'text-size': fontSizes.heading,
+      'text-size': fontSizes.hero,
       'text-keep-upright': false,
     },
     paint: TEXT_PAINT,
   },
-  createDotLayer(selectPart('route', 'start'), colors.ink.primary, 7),
+  createDotLayer(selectPart('route', 'start'), colors.ink.primary, 10),
 ];
 
 export const OUTLINE_LAYERS: MapLayer[] = [

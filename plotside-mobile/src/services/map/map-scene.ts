@@ -58,11 +58,10 @@ export function createMapStyle(apiUrl: string, { id, basemap }: Trial): MapStyle
     transition: { duration: 0, delay: 0 },
     sources: imagery?.sources ?? {},
     layers: [
-      // Plot edges over imagery are white, and must show where tiles are missing.
       {
         id: 'ground',
         type: 'background',
-        paint: { 'background-color': imagery ? colors.outline : colors.divider },
+        paint: { 'background-color': colors.outline },
       },
       ...(imagery?.layers ?? []),
     ],
@@ -102,7 +101,7 @@ export function createMapScene(plotIndex: PlotIndex, hasImagery: boolean): MapSc
       plotSource,
       getRouteSource(route),
       getOutlineSource(outlines),
-      getLabelSource(selectLabelSlots(window), getPlotFill),
+      getLabelSource(selectLabelSlots(window, route.length > 0), getPlotFill),
       getMarkerSource(markers),
       getPositionSource(position),
       ...selectFillSources(window.bbox, getPlotFill),

@@ -15,8 +15,11 @@ import { containsBbox, type MapWindow } from './map-window';
 import type { GetPlotFill } from './plot-fills';
 
 const MIN_LABELLED_WIDTH_PX = 11;
+/** Labels on narrower plots would hide a route. */
+const MIN_LABELLED_WIDTH_WITH_ROUTE_PX = 44;
 /** Long plots repeat their label, so that one is in view wherever the recorder stands. */
-const LABEL_SPACING_PX = 220;
+const MIN_LABEL_SPACING_PX = 130;
+const MAX_LABEL_SPACING_PX = 260;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
 const TEXT_PADDING_PX = 4;
 const MIN_SHORTENED_LENGTH = 6;
@@ -46,8 +49,16 @@ function createLabelSlot(plot: Plot, axis: PlotAxis, { camera, bbox }: MapWindow
   const metresPerPixel = computeMetresPerPixel(camera.centre[1], camera.zoom);
   const widthPx = plot.minWidthM / metresPerPixel;
   const lengthPx = axis.lengthM / metresPerPixel;
+  const fontSize = Math.round(
+    Math.max(fontSizes.caption, Math.min(fontSizes.title, widthPx * FONT_SIZE_PER_WIDTH)),
+  );
+  const characterPx = fontSize * AVERAGE_CHARACTER_WIDTH_EM;
+  const spacingPx = Math.min(
+    MAX_LABEL_SPACING_PX,
+    Math.max(MIN_LABEL_SPACING_PX, plot.label.length * characterPx),
+  );
   // An even count keeps labels off the centre, where the position dot and the route are drawn.
-  const labelCount = Math.max(1, 2 * Math.round(lengthPx / (2 * LABEL_SPACING_PX)));
+  const labelCount = Math.max(1, 2 * Math.floor(lengthPx / (2 * spacingPx)));
   const segmentPx = lengthPx / labelCount;
   const { toLonLat } = createScreenProjection({ ...axis, zoom: camera.zoom });
   const points = Array.from({ length: labelCount }, (_, index) =>
@@ -57,11 +68,9 @@ function createLabelSlot(plot: Plot, axis: PlotAxis, { camera, bbox }: MapWindow
   const tiltDeg = Math.round(axis.bearingDeg - camera.bearingDeg + 720) % 180;
   const cos = Math.abs(Math.cos(tiltDeg * RADIANS_PER_DEGREE));
   const sin = Math.sin(tiltDeg * RADIANS_PER_DEGREE);
-  const fontSize = Math.round(
-    Math.max(fontSizes.caption, Math.min(fontSizes.title, widthPx * FONT_SIZE_PER_WIDTH)),
-  );
+
   const countCharacters = (roomPx: number): number =>
-    Math.floor((roomPx - TEXT_PADDING_PX) / (fontSize * AVERAGE_CHARACTER_WIDTH_EM));
+    Math.floor((roomPx - TEXT_PADDING_PX) / characterPx);
   return {
     plot,
     points,
@@ -99,11 +108,14 @@ function layOutText(slot: LabelSlot, mark: string): { text: string; rotationDeg:
 }
 
 /** Returns a function that lists the slots of the plots in a window that are wide enough to label. */
-export function createLabelSlotSelector(plotIndex: PlotIndex): (window: MapWindow) => LabelSlot[] {
+export function createLabelSlotSelector(
+  plotIndex: PlotIndex,
+): (window: MapWindow, hasRoute: boolean) => LabelSlot[] {
   const axes = new Map<Plot, PlotAxis>();
-  return (window) => {
+  return (window, hasRoute) => {
     const { centre, zoom } = window.camera;
-    const minWidthM = MIN_LABELLED_WIDTH_PX * computeMetresPerPixel(centre[1], zoom);
+    const minWidthPx = hasRoute ? MIN_LABELLED_WIDTH_WITH_ROUTE_PX : MIN_LABELLED_WIDTH_PX;
+    const minWidthM = minWidthPx * computeMetresPerPixel(centre[1], zoom);
     return plotIndex
       .findPlotsInBbox(window.bbox)
       .filter((plot) => plot.minWidthM >= minWidthM)
