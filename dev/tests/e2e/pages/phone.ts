@@ -139,7 +139,7 @@ export class Phone {
   async openTrial(trialId = WHEAT_TRIAL.id) {
     const { trial, plots } = await this.admin.getTrial(trialId);
     this.plots = plots;
-    await this.tapRow(trial.name);
+    await this.screen.getByRole('button', { name: `${trial.name} ${trial.season}` }).click();
   }
 
   openSyncStatus() {

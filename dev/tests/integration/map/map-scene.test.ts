@@ -27,7 +27,7 @@ function getLabelTexts(sources) {
 function drawLabel(label) {
   return getLabelTexts(
     openScene({ rowCount: 1, rangeCount: 1, formatLabel: () => label }).sources,
-  )[0];
+  )[0].replaceAll('\n', '');
 }
 
 describe('what the map view is handed', () => {
@@ -81,8 +81,11 @@ describe('plot labels', () => {
     expect(computeDistanceM(corner, label.geometry.coordinates)).toBeLessThan(10);
   });
 
-  it('keep both ends of a label that is too long for its plot', () => {
-    expect(drawLabel('LongDroveFarm_NorthField_CoverCrops_Strip_No07')).toMatch(/^Long.*….*_No07$/);
+  it('wrap in a wide plot, and keep both ends in a narrow one', () => {
+    const label = 'LongDroveFarm_NorthField_CoverCrops_Strip_No07';
+    const { sources } = openScene({ rowCount: 8, formatLabel: () => label });
+    expect(drawLabel(label)).toBe(label);
+    expect(getLabelTexts(sources)[0]).toMatch(/^Long.*….*_No07$/);
   });
 
   it.each(['Žďár/ü%"', 'Ωμέγα', 'Делянка №5', 'Lúa mạch'])('draw %s as typed', (label) => {

@@ -27,9 +27,10 @@ export interface TargetCardProps {
 function NoTargetSummary(): ReactElement {
   const isFollowOff = useMapFocus((state) => state.followMode === 'off');
   const reason = useTrialPosition((state) => state.noProposalReason) ?? 'no-fix';
+  const hasSavedPlots = useTarget((state) => state.savedPlots.length > 0);
   return (
     <View className="flex-1">
-      <AppText size="headline" weight="bold">
+      <AppText size={hasSavedPlots ? 'body' : 'headline'} weight="bold">
         {isFollowOff ? mapStrings.tapPlot : mapStrings.positionUncertain}
       </AppText>
       <AppText size="footnote" tone="secondary">

@@ -68,7 +68,7 @@ export function TargetSourceLine({
   const tone = source === 'proposal' ? 'brand' : 'neutral';
   const SourceIcon = SOURCE_ICONS[source];
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="max-w-full flex-row items-center gap-1">
       <SourceIcon color={TONE_COLORS[tone].text} size={14} />
       <AppText size="footnote" weight="bold" tone={tone}>
         {mapStrings.targetSources[source]}
@@ -101,6 +101,9 @@ export function TargetSummary({
         .map(({ label }) => label)
         .join(', ');
 
+  const isTitleLong = title.length > MAX_LARGE_TITLE_LENGTH;
+  const valueTag = plot && <PlotValueTag plot={plot} />;
+
   return (
     <Pressable
       role="button"
@@ -109,17 +112,16 @@ export function TargetSummary({
       onPress={onPress}
     >
       <View className="flex-row items-center gap-1">
-        <AppText
-          size={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'heading'}
-          weight="bold"
-          className="min-w-0 shrink"
-        >
+        <AppText size={isTitleLong ? 'body' : 'heading'} weight="bold" className="min-w-0 shrink">
           {title}
         </AppText>
         <ChevronRight color={colors.ink.tertiary} size={20} />
-        {plot && <PlotValueTag plot={plot} />}
+        {!isTitleLong && valueTag}
       </View>
-      <TargetSourceLine source={source} detail={detail} />
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <TargetSourceLine source={source} detail={detail} />
+        {isTitleLong && valueTag}
+      </View>
     </Pressable>
   );
 }

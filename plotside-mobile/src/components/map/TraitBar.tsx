@@ -1,6 +1,5 @@
 import type { Trait } from '@plotside/core';
 import { colors } from '@plotside/core/tokens';
-import { router } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
@@ -9,6 +8,7 @@ import { mapStrings } from '../../constants/strings/map';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useStickyTrait } from '../../hooks/useStickyTrait';
 import { useTraitProgress } from '../../hooks/useTraitProgress';
+import { openProgress } from '../../utils/progress-route';
 import { TraitPickerSheet } from '../capture/TraitPickerSheet';
 import { AppText } from '../ui/AppText';
 import { SurfaceCard } from '../ui/SurfaceCard';
@@ -23,9 +23,7 @@ function ProgressButton({ trait }: { trait: Trait }): ReactElement | null {
       role="button"
       aria-label={mapStrings.formatProgressButton(text)}
       className="flex-row items-center gap-0.5 border-l border-divider pl-3 pr-2 active:bg-divider"
-      onPress={() =>
-        router.navigate({ pathname: '/trials/[trialId]/progress', params: { trialId: trial.id } })
-      }
+      onPress={() => openProgress(trial.id)}
     >
       <AppText size="footnote" weight="medium" tone="secondary">
         {text}

@@ -21,12 +21,12 @@ const TEXT_PAINT: LayerOfType<'symbol'>['paint'] = {
   'text-halo-width': 1.5,
 };
 
-/** Blue is reserved for what the position says, so no other outline can pass for a proposal. */
+/** Only a proposal has a blue outline, so no other target can pass for one. */
 const OUTLINE_PAINTS: Record<TargetSource, LayerOfType<'line'>['paint']> = {
   proposal: { 'line-color': colors.brand.fill, 'line-width': 4 },
   order: { 'line-color': colors.ink.primary, 'line-width': 4, 'line-dasharray': [2, 1.25] },
   tapped: { 'line-color': colors.ink.primary, 'line-width': 4 },
-  gathered: { 'line-color': colors.ink.primary, 'line-width': 2 },
+  gathered: { 'line-color': colors.ink.primary, 'line-width': 2.5 },
 };
 
 /** Identifies a layer that draws the features of `source` whose `part` property is `part`. */
@@ -67,20 +67,22 @@ function createDotLayer(base: LayerBase, color: string, radius: number): MapLaye
   };
 }
 
-export function createPlotLayers(hasImagery: boolean): MapLayer[] {
-  const edgeLayer = createLineLayer(
-    { id: PLOT_EDGE_LAYER_ID, source: 'plots' },
+function createEdgeLayer(id: string, color: string, extraWidth: number): MapLayer {
+  return createLineLayer(
+    { id, source: 'plots' },
     {
-      'line-color': hasImagery ? colors.card : colors.ink.tertiary,
-      'line-width': ['interpolate', ['linear'], ['zoom'], 15, 0.3, 19, 0.8, 22, 1.5],
+      'line-color': color,
+      'line-width': ['interpolate', ['linear'], ['zoom'], 15, 0.3, 22, 1.5 + extraWidth],
     },
   );
-  if (hasImagery) return [edgeLayer];
-  const baseLayer = createFillLayer(
-    { id: 'plot-base', source: 'plots' },
-    { 'fill-color': colors.divider },
-  );
-  return [baseLayer, edgeLayer];
+}
+
+/** Over imagery, plots are transparent, and their edges show on dark crops and missing tiles alike. */
+export function createPlotLayers(hasImagery: boolean): MapLayer[] {
+  const baseLayer = hasImagery
+    ? createEdgeLayer('plot-base', colors.card, 3)
+    : createFillLayer({ id: 'plot-base', source: 'plots' }, { 'fill-color': colors.divider });
+  return [baseLayer, createEdgeLayer(PLOT_EDGE_LAYER_ID, colors.ink.tertiary, 0)];
 }
 
 export function createPlotFillLayer(source: string): MapLayer {
@@ -113,8 +115,8 @@ export const ROUTE_LAYERS: MapLayer[] = [
 
 export const OUTLINE_LAYERS: MapLayer[] = [
   createFillLayer(selectPart('outlines', 'gathered', '-fill'), {
-    'fill-color': colors.ink.primary,
-    'fill-opacity': 0.25,
+    'fill-color': colors.brand.fill,
+    'fill-opacity': 0.35,
   }),
   ...Object.entries(OUTLINE_PAINTS).flatMap(([source, paint]) =>
     createCasedLineLayers(selectPart('outlines', source), paint),

@@ -21,6 +21,10 @@ const MIN_LABELLED_WIDTH_WITH_ROUTE_PX = 44;
 const MIN_LABEL_SPACING_PX = 130;
 const MAX_LABEL_SPACING_PX = 260;
 const AVERAGE_CHARACTER_WIDTH_EM = 0.6;
+const LINE_HEIGHT_EM = 1.4;
+/** A label is wrapped only into lines of at least this many characters. */
+const MIN_WRAPPED_LINE_LENGTH = 8;
+const MAX_LARGE_LABEL_LENGTH = 10;
 const TEXT_PADDING_PX = 4;
 const MIN_SHORTENED_LENGTH = 6;
 const FONT_SIZE_PER_WIDTH = 0.3;
@@ -40,7 +44,8 @@ export interface LabelSlot {
   /** The numbers of characters that fit horizontally and along the plot's long axis. */
   horizontalCapacity: number;
   axisCapacity: number;
-  hasRoomForTwoLines: boolean;
+  /** The number of horizontal lines that fit. */
+  lineCapacity: number;
   /** The text rotation that follows the long axis. */
   axisRotationDeg: number;
 }
@@ -49,8 +54,9 @@ function createLabelSlot(plot: Plot, axis: PlotAxis, { camera, bbox }: MapWindow
   const metresPerPixel = computeMetresPerPixel(camera.centre[1], camera.zoom);
   const widthPx = plot.minWidthM / metresPerPixel;
   const lengthPx = axis.lengthM / metresPerPixel;
+  const maxFontSize = plot.label.length > MAX_LARGE_LABEL_LENGTH ? fontSizes.body : fontSizes.title;
   const fontSize = Math.round(
-    Math.max(fontSizes.caption, Math.min(fontSizes.title, widthPx * FONT_SIZE_PER_WIDTH)),
+    Math.max(fontSizes.caption, Math.min(maxFontSize, widthPx * FONT_SIZE_PER_WIDTH)),
   );
   const characterPx = fontSize * AVERAGE_CHARACTER_WIDTH_EM;
   const spacingPx = Math.min(
@@ -77,7 +83,9 @@ function createLabelSlot(plot: Plot, axis: PlotAxis, { camera, bbox }: MapWindow
     fontSize,
     horizontalCapacity: countCharacters(Math.min(widthPx / cos, segmentPx / sin)),
     axisCapacity: countCharacters(segmentPx),
-    hasRoomForTwoLines: Math.min(widthPx / sin, segmentPx / cos) >= 3 * fontSize,
+    lineCapacity: Math.floor(
+      Math.min(widthPx / sin, segmentPx / cos) / (fontSize * LINE_HEIGHT_EM),
+    ),
     // Nearly upright plots all read upwards, whichever way they lean.
     axisRotationDeg: tiltDeg > 170 ? tiltDeg - 270 : tiltDeg - 90,
   };
@@ -91,15 +99,27 @@ function shortenLabel(label: string, maxLength: number): string {
   return `${label.slice(0, headLength)}…${label.slice(headLength + 1 - maxLength)}`;
 }
 
+/** MapLibre wraps only at spaces and hyphens, which labels seldom have. */
+function splitIntoLines(text: string, maxLineLength: number): string[] {
+  const lineCount = Math.ceil(text.length / maxLineLength);
+  const lineLength = Math.ceil(text.length / lineCount);
+  return Array.from({ length: lineCount }, (_, index) =>
+    text.slice(index * lineLength, (index + 1) * lineLength),
+  );
+}
+
 function toDrawableText(text: string): string {
   return text.normalize().replace(UNBUNDLED_CHARACTER, '?');
 }
 
 function layOutText(slot: LabelSlot, mark: string): { text: string; rotationDeg: number } {
   const label = toDrawableText(slot.plot.label);
-  const lines = slot.hasRoomForTwoLines ? [label, mark] : [`${label} ${mark}`.trim()];
+  const lineLength = Math.max(MIN_WRAPPED_LINE_LENGTH, slot.horizontalCapacity);
+  const stackedLines = [...splitIntoLines(label, lineLength), ...(mark ? [mark] : [])];
+  const lines =
+    stackedLines.length <= slot.lineCapacity ? stackedLines : [`${label} ${mark}`.trim()];
   if (lines.every((line) => line.length <= slot.horizontalCapacity)) {
-    return { text: lines.join('\n').trim(), rotationDeg: 0 };
+    return { text: lines.join('\n'), rotationDeg: 0 };
   }
   const shortLabel = shortenLabel(label, slot.axisCapacity - (mark ? mark.length + 1 : 0));
   if (shortLabel)
