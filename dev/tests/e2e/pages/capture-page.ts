@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { MapPage } from './map-page.ts';
 
 const KEY_NAMES = { '.': 'Decimal point', '-': 'Minus', '<': 'Delete' };
 
@@ -6,28 +7,20 @@ export class CapturePage {
   constructor(phone) {
     this.phone = phone;
     this.saveButton = phone.getButton(/^Save( & next)?$/);
-    this.subtitle = phone.getText(
-      /^(Measurement|Note|Photo|Sample|Edit \w+) · Row |^(One|This affects) .*all \d+ plots$/,
-    );
-  }
-
-  /** Selects a plot through the map's search. */
-  async selectPlot(label) {
-    await this.phone.tapButton('Find a plot');
-    await this.getField('Plot label').fill(label);
-    await this.getField('Plot label').press('Enter');
+    this.form = phone.screen.getByRole('form');
+    this.map = new MapPage(phone);
   }
 
   /** `action` is one of the card's Note, Measure, Photo and Sample. */
   async openForm(label, action) {
-    await this.selectPlot(label);
-    await this.phone.tapButton(action);
+    await this.map.findPlot(label);
+    await this.map.openCapture(action);
     await this.expectPlot(label);
   }
 
   /** Continues from the trial list with the recorder's only draft. */
   async resumeDraft(label) {
-    await this.phone.tapButton(/^Continue.*(note|measurement|photo|sample)/i);
+    await this.phone.tapButton(/^Continue unsaved/);
     await this.expectPlot(label);
   }
 
@@ -44,7 +37,12 @@ export class CapturePage {
   }
 
   expectClosed() {
-    return expect(this.subtitle).toBeHidden();
+    return expect(this.form).toBeHidden();
+  }
+
+  async listSaveHaptics() {
+    const haptics = await this.phone.getStandIn('phone', 'playedHaptics');
+    return haptics.filter((kind) => kind !== 'selection');
   }
 
   getField(name) {

@@ -11,8 +11,8 @@ export class PlotDetailPage {
   /** Starts on the map. */
   async openPlot(label) {
     const capture = new CapturePage(this.phone);
-    await capture.selectPlot(label);
-    await this.phone.tapRow(`Plot ${label}`);
+    await capture.map.findPlot(label);
+    await capture.map.openPlotDetail();
     await capture.expectPlot(label);
   }
 

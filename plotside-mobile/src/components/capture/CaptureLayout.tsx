@@ -1,5 +1,6 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { captureStrings } from '../../constants/strings/capture';
 import { commonStrings } from '../../constants/strings/common';
 import { entryStrings } from '../../constants/strings/entries';
@@ -36,51 +37,58 @@ export function CaptureLayout({
     [getPlot, plotIds],
   );
   const action = original ? captureStrings.formatEditTitle(kind) : entryStrings.kinds[kind];
+  const position = plots.length === 1 && commonStrings.formatPlotPosition(plots[0]!);
   return (
-    <ScreenLayout
-      {...createPlotHeading(formatPlots(plotIds, getPlot))}
-      subtitle={
-        plots.length === 1 ? `${action} · ${commonStrings.formatPlotPosition(plots[0]!)}` : action
-      }
-      onBack={navigateBack}
-      trailing={trailing}
-      footer={
-        <>
-          {failureReason !== null && (
-            <Notice tone="danger" title={captureStrings.saveFailedTitle} message={failureReason} />
-          )}
-          {footer}
-        </>
-      }
-    >
-      {plots.length > 1 && (
-        <Notice
-          tone="brand"
-          icon={Layers}
-          title={
-            original
-              ? captureStrings.formatGatheredChange(plots.length)
-              : captureStrings.formatGatheredEntry(kind, plots.length)
-          }
-          message={captureStrings.formatLabelList(plots)}
-        />
-      )}
-      {children}
-      {discardPrompt && (
-        <ConfirmSheet
-          title={
-            original ? captureStrings.discardChangesTitle : captureStrings.formatDiscardTitle(kind)
-          }
-          message={original ? captureStrings.discardChangesReason : captureStrings.discardReason}
-          action={{
-            variant: 'danger',
-            label: captureStrings.discard,
-            onPress: discardPrompt.confirmDiscard,
-          }}
-          cancelLabel={captureStrings.keepEditing}
-          onClose={discardPrompt.cancelDiscard}
-        />
-      )}
-    </ScreenLayout>
+    <View role="form" aria-label={action} className="flex-1">
+      <ScreenLayout
+        {...createPlotHeading(formatPlots(plotIds, getPlot))}
+        subtitle={[(original || !position) && action, position].filter(Boolean).join(' · ')}
+        onBack={navigateBack}
+        trailing={trailing}
+        footer={
+          <>
+            {failureReason !== null && (
+              <Notice
+                tone="danger"
+                title={captureStrings.saveFailedTitle}
+                message={failureReason}
+              />
+            )}
+            {footer}
+          </>
+        }
+      >
+        {plots.length > 1 && (
+          <Notice
+            tone="brand"
+            icon={Layers}
+            title={
+              original
+                ? captureStrings.formatGatheredChange(plots.length)
+                : captureStrings.formatGatheredEntry(kind, plots.length)
+            }
+            message={captureStrings.formatLabelList(plots)}
+          />
+        )}
+        {children}
+        {discardPrompt && (
+          <ConfirmSheet
+            title={
+              original
+                ? captureStrings.discardChangesTitle
+                : captureStrings.formatDiscardTitle(kind)
+            }
+            message={original ? captureStrings.discardChangesReason : captureStrings.discardReason}
+            action={{
+              variant: 'danger',
+              label: captureStrings.discard,
+              onPress: discardPrompt.confirmDiscard,
+            }}
+            cancelLabel={captureStrings.keepEditing}
+            onClose={discardPrompt.cancelDiscard}
+          />
+        )}
+      </ScreenLayout>
+    </View>
   );
 }

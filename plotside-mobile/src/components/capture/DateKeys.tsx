@@ -11,6 +11,7 @@ interface DateKeysProps {
   today: string;
   selectedDay?: string;
   onSelect(day: string): void;
+  onOpenCalendar?(): void;
 }
 
 /** One tap for today and the three days before, which covers a visit twice a week. */
@@ -18,6 +19,7 @@ export const DateKeys = memo(function DateKeys({
   today,
   selectedDay,
   onSelect,
+  onOpenCalendar,
 }: DateKeysProps): ReactElement {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
@@ -31,10 +33,15 @@ export const DateKeys = memo(function DateKeys({
     };
   }
 
+  function openCalendar(): void {
+    setIsCalendarOpen(true);
+    onOpenCalendar?.();
+  }
+
   const rows = [
     [createDayKey(3), createDayKey(2), createDayKey(1, captureStrings.yesterday)],
     [
-      { label: captureStrings.otherDay, onPress: () => setIsCalendarOpen(true) },
+      { label: captureStrings.otherDay, onPress: openCalendar },
       createDayKey(0, captureStrings.today),
     ],
   ];

@@ -42,6 +42,7 @@ export const KeyboardScannerInput = memo(function KeyboardScannerInput({
       autoComplete="off"
       autoCorrect={false}
       caretHidden
+      selectTextOnFocus
       inputMode="none"
       submitBehavior="submit"
       // react-native-web reads this predecessor of `submitBehavior`.

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { captureStrings } from '../../constants/strings/capture';
 import { entryStrings } from '../../constants/strings/entries';
 import type { EntryForm } from '../../hooks/useEntryForm';
+import { useIsSettled } from '../../hooks/useIsSettled';
 import type { MeasurementValues } from '../../services/capture/form-schemas';
 import { formatDate } from '../../utils/format';
 import { ActionButton } from '../ui/ActionButton';
@@ -17,6 +18,8 @@ import { RangeNotice } from './RangeNotice';
 import { SaveButton } from './SaveButton';
 import { ScannableField } from './ScannableField';
 import { ValueDisplay } from './ValueDisplay';
+
+const TYPING_PAUSE_MS = 700;
 
 interface MeasurementInputProps {
   entryForm: EntryForm<MeasurementValues>;
@@ -43,7 +46,11 @@ export function MeasurementInput({
   } = useController({ control, name: 'value' });
   const missingReason = useWatch({ control, name: 'missingReason' });
   const missingText = missingReason && entryStrings.formatMissingValue(missingReason);
-  const isFlagged = isOutOfRange(trait, parseDecimal(value) ?? undefined);
+  const number = parseDecimal(value) ?? NaN;
+  const isSettled = useIsSettled(value, TYPING_PAUSE_MS);
+  // The 8 of 87 is below a minimum of 50, and a warning on every plot would soon be ignored.
+  const isFlagged =
+    isOutOfRange(trait, number) && (isSettled || number > (trait.expectedMax ?? Infinity));
 
   function changeValue(text: string): void {
     setValue('value', text);

@@ -40,7 +40,7 @@ export const NumberPad = memo(function NumberPad({
   ];
   return (
     <View className="flex-row gap-1.5">
-      <View className="w-[72%]">
+      <View className="w-[74.5%]">
         <KeyGrid rows={rows} />
       </View>
       <View className="flex-1 gap-1.5">

@@ -65,8 +65,10 @@ export function PhotoForm({ session }: { session: CaptureSession<'photo'> }): Re
               icon={Camera}
               label={mediaId ? captureStrings.retake : captureStrings.takePhoto}
               busyLabel={isBusy && captureStrings.preparingPhoto}
-              disabledReason={isGranted === false && captureStrings.cameraRequired}
-              onPress={capture.mutate}
+              disabledReason={
+                !isGranted && status?.canRequest === false && captureStrings.cameraRequired
+              }
+              onPress={isGranted ? capture.mutate : requestPermission}
               className="flex-1"
             />
             {mediaId !== undefined && !isBusy && (

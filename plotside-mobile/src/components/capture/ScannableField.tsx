@@ -15,6 +15,7 @@ interface ScannableFieldProps extends Omit<
   onScan(text: string): void;
   /** Called on Enter with the field's own text: a keyboard scanner's Enter outruns React's state. */
   onSubmitText(text: string): void;
+  onOpenScanner?(): void;
 }
 
 /** One line of text that can be typed, read by the camera or sent by a keyboard scanner. */
@@ -22,6 +23,7 @@ export function ScannableField({
   scanLabel,
   onScan,
   onSubmitText,
+  onOpenScanner,
   ...fieldProps
 }: ScannableFieldProps): ReactElement {
   const [isScanning, setIsScanning] = useState(false);
@@ -29,6 +31,7 @@ export function ScannableField({
   function openScanner(): void {
     Keyboard.dismiss();
     setIsScanning(true);
+    onOpenScanner?.();
   }
 
   return (

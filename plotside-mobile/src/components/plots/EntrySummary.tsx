@@ -1,8 +1,10 @@
 import type { Revision } from '@plotside/core';
+import dayjs from 'dayjs';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { ENTRY_KIND_ICONS } from '../../constants/entry-icons';
 import { plotStrings } from '../../constants/strings/plots';
+import { useAdapters } from '../../hooks/useAdapters';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { formatEntryTitle } from '../../utils/entry-text';
 import { formatDateTime } from '../../utils/format';
@@ -24,6 +26,12 @@ function formatEntryBody({ sample, text }: Revision): string | undefined {
   return labRequest ? `${sampleType} · ${plotStrings.formatLabRequest(labRequest)}` : sampleType;
 }
 
+/** Omits the current year. */
+function formatRecordedAt(recordedAt: string, nowMs: number): string {
+  const time = dayjs(recordedAt);
+  return time.isSame(nowMs, 'year') ? time.format('D MMM, HH:mm') : formatDateTime(recordedAt);
+}
+
 /** What an entry says, who recorded it and when. */
 export function EntrySummary({
   revision,
@@ -32,6 +40,7 @@ export function EntrySummary({
   children,
 }: EntrySummaryProps): ReactElement {
   const { getTrait } = useOpenTrial();
+  const { clock } = useAdapters();
   const body = formatEntryBody(revision);
   return (
     <View className="gap-2 px-card py-3">
@@ -45,13 +54,17 @@ export function EntrySummary({
             {formatEntryTitle(revision, getTrait)}
           </AppText>
           <AppText size="footnote" tone="secondary">
-            {`${revision.recorderName} · ${formatDateTime(revision.recordedAt).replaceAll(' ', '\u00A0')}`}
+            {`${revision.recorderName} · ${formatRecordedAt(revision.recordedAt, clock.getTimeMs())}`}
           </AppText>
         </View>
         {trailing}
       </View>
-      {body ? <AppText numberOfLines={maxLineCount}>{body}</AppText> : null}
-      {children}
+      {body || children ? (
+        <View className="ml-10 gap-2 pl-3">
+          {body ? <AppText numberOfLines={maxLineCount}>{body}</AppText> : null}
+          {children}
+        </View>
+      ) : null}
     </View>
   );
 }

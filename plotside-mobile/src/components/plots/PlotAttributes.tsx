@@ -25,7 +25,7 @@ export function PlotAttributes({ plot }: { plot: Plot }): ReactElement | null {
         {visibleAttributes.map(([name, value], index) => (
           <View key={index} accessible className="max-w-full">
             <AppText size="footnote" tone="secondary">
-              {name}
+              {name.charAt(0).toUpperCase() + name.slice(1)}
             </AppText>
             <AppText size="headline" weight="medium">
               {typeof value === 'boolean' ? plotStrings.formatBoolean(value) : value}

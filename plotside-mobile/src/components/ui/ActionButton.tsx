@@ -38,6 +38,7 @@ export function ActionButton({
   className,
 }: ActionButtonProps): ReactElement {
   const { text, background } = VARIANT_COLORS[variant];
+  const outlineHeight = variant === 'secondary' ? 2 : 0;
   const hasIcon = Boolean(busyLabel || (Icon && !disabledReason));
   const renderIcon = ({ color }: { color: string }): ReactElement | undefined =>
     busyLabel ? <BusyIndicator color={color} /> : Icon && <Icon color={color} size={20} />;
@@ -52,7 +53,7 @@ export function ActionButton({
         onPress={() => onPress()}
         maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
         style={{ borderRadius: radii.button }}
-        contentStyle={{ minHeight: isCompact ? spacing.touch : spacing.key }}
+        contentStyle={{ minHeight: (isCompact ? spacing.touch : spacing.key) - outlineHeight }}
         labelStyle={[
           getFontStyle(isCompact || disabledReason ? 'body' : 'headline', 'medium'),
           { marginLeft: hasIcon ? 24 : 14, marginRight: 14 },

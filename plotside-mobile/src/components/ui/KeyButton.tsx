@@ -13,7 +13,7 @@ export interface KeyButtonProps {
   icon?: LucideIcon;
   /** Fills the key with the brand colour. */
   isPrimary?: boolean;
-  /** Marks the chosen key of a set, which is filled like a primary one. */
+  /** Marks the chosen key of a set. */
   isSelected?: boolean;
   isDisabled?: boolean;
   onPress(): void;
@@ -23,14 +23,17 @@ export interface KeyButtonProps {
 export function KeyButton({
   label,
   icon: Icon,
+  isPrimary,
   isSelected,
-  isPrimary = isSelected,
   isDisabled,
   onPress,
 }: KeyButtonProps): ReactElement {
+  const outlineClasses = isSelected
+    ? 'border-[3px] border-brand-fill bg-brand-tint'
+    : 'border border-outline bg-card';
   const fillClasses = isPrimary
-    ? 'border-brand-fill bg-brand-fill active:bg-brand-pressed'
-    : 'border-outline bg-card active:bg-brand-tint';
+    ? 'border border-brand-fill bg-brand-fill active:bg-brand-pressed'
+    : `${outlineClasses} active:bg-brand-tint`;
   return (
     <Pressable
       role="button"
@@ -39,7 +42,7 @@ export function KeyButton({
       accessibilityState={{ selected: isSelected }}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={`min-h-key flex-1 items-center justify-center rounded-input border px-1 ${fillClasses}`}
+      className={`min-h-key flex-1 items-center justify-center rounded-input ${isSelected ? 'px-0.5' : 'px-1'} ${fillClasses}`}
       style={{ opacity: isDisabled ? 0.4 : 1 }}
     >
       {Icon ? (
@@ -48,7 +51,7 @@ export function KeyButton({
         <AppText
           size={label.length > MAX_LARGE_LABEL_LENGTH ? 'body' : 'heading'}
           weight="medium"
-          tone={isPrimary ? 'inverse' : 'primary'}
+          tone={isPrimary ? 'inverse' : isSelected ? 'brand' : 'primary'}
           maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
           className="max-w-full select-none text-center"
         >

@@ -127,9 +127,9 @@ export const captureStrings = {
   dictate: 'Dictate',
   stopDictation: 'Stop',
   listening: 'Listening…',
-  microphoneExplanation: 'Dictation uses the microphone, only while it listens. No audio is kept.',
-  microphoneDenied: 'Microphone access is off, so dictation can’t work. You can still type.',
-  allowMicrophone: 'Allow microphone',
+  microphoneExplanation: 'Dictation uses the microphone, only while it listens.',
+  microphoneDenied: 'Microphone access is off. You can still type.',
+  allowMicrophone: 'Allow',
   dictationFailures: {
     unavailable: 'Dictation isn’t available, or is switched off on this phone. You can still type.',
     language: 'Dictation doesn’t know this phone’s language. You can still type.',
@@ -152,7 +152,7 @@ export const captureStrings = {
 
   scannerExplanation: 'Plotside uses the camera to read barcodes on stakes and bags.',
   scannerDenied: 'Camera access is off. You can still type the code, or use a keyboard scanner.',
-  scannerHint: 'Hold the barcode or QR code inside the frame.',
+  scannerHint: 'Hold the code inside the frame.',
   scannerFailed: 'The camera didn’t start. You can still type the code.',
   keyboardScanner: 'Hardware keyboard input',
   torch: 'Torch',
