@@ -8,7 +8,17 @@ import type { Study, StudyScope } from './study-queries.ts';
 import type { PlotRow } from './unit-queries.ts';
 
 type PlotSummary = Pick<PlotRow, 'id' | 'label' | 'row' | 'range' | 'treatment' | 'attributes'>;
-type EntryContent = Omit<Revision, 'plotIds'>;
+
+const UNREAD_FIELDS = [
+  'plotIds',
+  'mediaIds',
+  'trialId',
+  'kind',
+  'recorderId',
+  'revisedAt',
+  'deleted',
+] as const;
+type EntryContent = Omit<Revision, (typeof UNREAD_FIELDS)[number]>;
 
 /** An entry, with those of its plots that have a record on the page. */
 export interface EntrySlice {
@@ -89,7 +99,8 @@ export async function readEntrySlices(
       select row_id, end_index - record_count as start_index, least(end_index, ${pageEnd}) as end_index
       from counted where end_index > ${pageStart} and record_count > 0 limit ${limit}
     )
-    select trial_id as "trialId", content - 'plotIds' as entry, media_ids as "mediaIds",
+    select trial_id as "trialId", media_ids as "mediaIds",
+      content - ${sql.param(UNREAD_FIELDS)}::text[] as entry,
       cardinality(plot_ids) as "plotCount", to_json((${plotIds})${plotSlice}) as "plotIds",
       (start_index + skipped_plot_count * cardinality(media_ids))::float8 as "startIndex"
     from page,
@@ -99,8 +110,9 @@ export async function readEntrySlices(
         select greatest(${pageStart} - start_index, 0) / cardinality(media_ids) as skipped_plot_count,
           (end_index - start_index - 1) / cardinality(media_ids) + 1 as last_plot_number
       ) as bounds
-    where start_index < ${pageEnd}
-    order by start_index`);
+    where start_index < ${pageEnd}`);
+  // PostgreSQL would sort a large page's content on disk.
+  rows.sort((left, right) => left.startIndex - right.startIndex);
   const plotsById = await readPlots(scope, rows);
   return rows.map((row) => ({
     study: scope.studies.get(row.trialId)!,

@@ -5,7 +5,7 @@ import type { PlotRecord } from './entry-queries.ts';
 import { getObservationDbId } from './resources/entries.ts';
 import { getVariableDbId } from './resources/identifiers.ts';
 import { findSeasonYear } from './resources/studies.ts';
-import { DESIGN_LEVELS, listLevelCodes } from './resources/units.ts';
+import { DESIGN_LEVELS, getLevelCode } from './resources/units.ts';
 import type { Variable } from './study-queries.ts';
 
 /** Each observation is a row of its own, so repeated values are never merged. */
@@ -30,9 +30,9 @@ const STANDARD_COLUMNS: Columns<string> = {
   positionCoordinateX: ({ plot }) => String(plot.range),
   positionCoordinateY: ({ plot }) => String(plot.row),
   ...Object.fromEntries(
-    DESIGN_LEVELS.map(({ levelName }, index) => [
+    DESIGN_LEVELS.map(({ levelName, columnPattern }) => [
       levelName,
-      ({ plot }: PlotRecord) => listLevelCodes(plot.attributes)[index] ?? '',
+      ({ plot }: PlotRecord) => getLevelCode(plot.attributes, columnPattern),
     ]),
   ),
   plant: ({ entry }) => String(entry.subsampleNumber ?? 1),
@@ -54,10 +54,9 @@ function createRows(
   return items.map((record) => {
     const { traitId = '', value = '' } = record.entry;
     const recordedTrait = record.study.traits.get(traitId);
-    return [
-      ...cellGetters.map((getCell) => getCell(record)),
-      ...variables.map(({ trait }) => (trait === recordedTrait ? String(value) : '')),
-    ];
+    const cells = cellGetters.map((getCell) => getCell(record));
+    for (const { trait } of variables) cells.push(trait === recordedTrait ? String(value) : '');
+    return cells;
   });
 }
 

@@ -9,21 +9,18 @@ export const DESIGN_LEVELS = [
   { levelName: 'block', columnPattern: /^block$/i },
 ];
 
-/** The plot's code at each of `DESIGN_LEVELS`, or an empty string where the layout has none. */
-export function listLevelCodes(attributes: Plot['attributes']): string[] {
-  const columns = Object.entries(attributes);
-  return DESIGN_LEVELS.map(({ columnPattern }) =>
-    String(columns.find(([name]) => columnPattern.test(name))?.[1] ?? ''),
-  );
+/** Returns an empty string if the layout has no such column. */
+export function getLevelCode(attributes: Plot['attributes'], columnPattern: RegExp): string {
+  const columnName = Object.keys(attributes).find((name) => columnPattern.test(name));
+  return columnName ? String(attributes[columnName]) : '';
 }
 
 export function toObservationUnit({ study: { trial, programName }, plot }: Unit): Resource {
-  const levelCodes = listLevelCodes(plot.attributes);
   const observationLevel = { ...PLOT_LEVEL, levelCode: plot.label };
-  const parentLevels = DESIGN_LEVELS.map(({ levelName }, levelOrder) => ({
+  const parentLevels = DESIGN_LEVELS.map(({ levelName, columnPattern }, levelOrder) => ({
     levelName,
     levelOrder,
-    levelCode: levelCodes[levelOrder],
+    levelCode: getLevelCode(plot.attributes, columnPattern),
   })).filter(({ levelCode }) => levelCode);
   return {
     observationUnitDbId: plot.id,
