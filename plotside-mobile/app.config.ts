@@ -87,6 +87,7 @@ export default function createConfig(): ExpoConfig {
       ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
       '@maplibre/maplibre-react-native',
       './plugins/with-map-glyphs',
+      './plugins/with-manifest-attributes',
       // These two plugins fail without a Google services file.
       ...((androidServicesFile ?? iosServicesFile)
         ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']

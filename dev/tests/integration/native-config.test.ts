@@ -1,4 +1,8 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { runExpoCommand } from '../../support/expo-export.ts';
 
 function introspectConfig(environment) {
@@ -53,6 +57,43 @@ describe('the native configuration', () => {
     const attributes = manifest.application[0].$;
     expect(attributes['android:allowBackup']).toBe('false');
     expect(attributes['android:usesCleartextTraffic']).not.toBe('true');
+  });
+
+  it('keeps the Android activity when a scanner connects, and never mirrors the keys', () => {
+    const [application] = manifest.application;
+    expect(application.activity[0].$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+    expect(application.$['android:supportsRtl']).toBe('false');
+  });
+
+  it('uploads iOS symbols only for a release that has a Google services file', () => {
+    const { dependencies } = JSON.parse(
+      execFileSync(
+        'npx',
+        ['--no', '--', 'expo-modules-autolinking', 'react-native-config', '--json', '-p', 'ios'],
+        { cwd: 'plotside-mobile' },
+      ),
+    );
+    const [{ script }] =
+      dependencies['@react-native-firebase/crashlytics'].platforms.ios.scriptPhases;
+    const directory = mkdtempSync(path.join(tmpdir(), 'plotside-xcode-'));
+    onTestFinished(() => rmSync(directory, { recursive: true }));
+    const toolDirectory = `${directory}/SourcePackages/checkouts/firebase-ios-sdk/Crashlytics`;
+    mkdirSync(toolDirectory, { recursive: true });
+    writeFileSync(`${toolDirectory}/run`, '#!/bin/sh\ncat "$2"', { mode: 0o755 });
+    const PROJECT_DIR = mkdirSync(`${directory}/ios`, { recursive: true });
+    const BUILD_DIR = `${directory}/Build/Products`;
+    const runPhase = (CONFIGURATION) =>
+      execFileSync('sh', ['-ec', script], {
+        env: { ...process.env, BUILD_DIR, CONFIGURATION, PROJECT_DIR },
+        encoding: 'utf8',
+      });
+
+    expect(runPhase('Release')).toBe('');
+    writeFileSync(`${directory}/GoogleService-Info.plist`, 'services');
+    expect(runPhase('Debug')).toBe('');
+    expect(runPhase('Release')).toBe('services');
   });
 
   it('takes an HTTP address for a development build only', async () => {
