@@ -8,7 +8,7 @@ export interface FileTransfer {
 
 /** Files in the document directory. Each `path` is relative to it, because its location changes. */
 export interface MediaFiles {
-  /** Copies `sourceUri` to `path`, creating directories and replacing any file. Returns its size. */
+  /** Moves `sourceUri` to `path`, creating directories and replacing any file. Returns its size. */
   importFile(sourceUri: string, path: string): Promise<number>;
   /** Returns a URI that an image view can show, or null if there is no such file. */
   getFileUri(path: string): Promise<string | null>;

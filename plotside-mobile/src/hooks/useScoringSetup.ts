@@ -1,5 +1,5 @@
 import { getCalendarDay, type Plot } from '@plotside/core';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { MapFocus } from '../services/map/camera-controller';
 import { getRunPreference } from '../services/scoring/scoring-preferences';
 import {
@@ -58,6 +58,8 @@ export function useScoringSetup(): SetupControls {
     return setup.route.plots.slice(setup.route.plots.indexOf(setup.firstPlot));
   }, [setup]);
 
+  const closeSetup = useCallback(() => setState(null), []);
+
   function openSetup(): void {
     const { fix } = positionStore.getState();
     const defaultSetup = createDefaultSetup({
@@ -81,6 +83,6 @@ export function useScoringSetup(): SetupControls {
     routePlots,
     openSetup,
     changeSetup: (nextSetup) => setState(state && { ...state, setup: nextSetup }),
-    closeSetup: () => setState(null),
+    closeSetup,
   };
 }

@@ -15,7 +15,10 @@ export function createNativeCrashReporter(): CrashReporter {
     },
     interceptUncaughtErrors: (redactError) => {
       const nextHandler = ErrorUtils.getGlobalHandler();
-      ErrorUtils.setGlobalHandler((error, isFatal) => nextHandler(redactError(error), isFatal));
+      // A development build sends no reports, and its error screen needs the message.
+      ErrorUtils.setGlobalHandler((error, isFatal) =>
+        nextHandler(__DEV__ ? error : redactError(error), isFatal),
+      );
       return () => ErrorUtils.setGlobalHandler(nextHandler);
     },
   };

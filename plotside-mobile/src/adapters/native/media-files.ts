@@ -15,7 +15,7 @@ function prepareDestination(path: string): File {
 export function createNativeMediaFiles(): MediaFiles {
   return {
     importFile: async (sourceUri, path) => {
-      await new File(sourceUri).copy(prepareDestination(path), { overwrite: true });
+      await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
       return getFile(path).size;
     },
     getFileUri: async (path) => {

@@ -34,7 +34,7 @@ export function PhotoViewer({ mediaId, caption, onClose }: PhotoViewerProps): Re
         onDismiss={onClose}
         overlayAccessibilityLabel={commonStrings.dismissSheet}
         style={{ marginTop: 0, marginBottom: 0 }}
-        contentContainerStyle={{ flex: 1, backgroundColor: colors.ink.primary }}
+        contentContainerStyle={{ height: '100%', backgroundColor: colors.ink.primary }}
       >
         <View
           role="dialog"

@@ -8,7 +8,7 @@ import { useScoringService } from '../../hooks/useScoring';
 interface PanelSurfaceProps {
   /** The accessible name. */
   label: string;
-  /** Called for Android's back button. */
+  /** Called for Android's back button. A new identity would take the button from an open sheet. */
   onClose(): void;
   children: ReactNode;
 }

@@ -1,7 +1,7 @@
 import { colors, radii } from '@plotside/core/tokens';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonStrings } from '../../constants/strings/common';
@@ -19,6 +19,14 @@ interface SheetDialogProps {
 }
 
 /**
+ * `KeyboardOverlay` misses a keyboard that opened before it mounted, which would cover the sheet.
+ * On iOS a keyboard without height belongs to a scanner's input, which must keep the focus.
+ */
+function dismissSoftKeyboard(): void {
+  if (Keyboard.isVisible() && Keyboard.metrics()?.height) Keyboard.dismiss();
+}
+
+/**
  * A modal sheet, open while it is mounted. The portal re-renders `children` one commit after their
  * owner, so the state of a text input must live in a component among `children`.
  */
@@ -30,6 +38,7 @@ export function SheetDialog({
   isScrollable = true,
 }: SheetDialogProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useLayoutEffect(dismissSoftKeyboard, []);
   return (
     <Portal>
       <KeyboardOverlay>
@@ -39,7 +48,8 @@ export function SheetDialog({
           overlayAccessibilityLabel={commonStrings.dismissSheet}
           style={{ marginTop: insets.top + 24, marginBottom: 0, justifyContent: 'flex-end' }}
           contentContainerStyle={{
-            ...(isScrollable ? { maxHeight: '100%' } : { flex: 1 }),
+            // On iOS, Paper's surface stretches its content for `height` but not for `flex`.
+            ...(isScrollable ? { maxHeight: '100%' } : { height: '100%' }),
             backgroundColor: colors.page,
             borderTopLeftRadius: radii.sheet,
             borderTopRightRadius: radii.sheet,
