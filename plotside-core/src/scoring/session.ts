@@ -101,7 +101,11 @@ function saveReading(
 
 function undoLastStep(session: ScoringSession, context: ScoringContext): ScoringTransition {
   const passed = session.history.at(-1);
-  if (session.typedText || !passed) return { session: { ...session, typedText: '' } };
+  if (session.typedText || !passed) {
+    const isTargetFrozen =
+      session.source === 'tapped' || (!!passed && passed.step.plotId === session.step?.plotId);
+    return { session: followPosition({ ...session, typedText: '', isTargetFrozen }, context) };
+  }
   const { step, entryId, reading, replacedReading } = passed;
   const undone = moveToStep({ ...session, history: session.history.slice(0, -1) }, context, step);
   if (!entryId) return { session: undone };

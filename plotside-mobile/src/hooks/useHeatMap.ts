@@ -4,6 +4,7 @@ import type { PlotFill } from '../services/map/plot-fills';
 import { STATUS_FILLS } from '../services/map/status-fills';
 import { getHeatMapPreference } from '../services/scoring/scoring-preferences';
 import { formatHeatValue } from '../utils/heat-text';
+import { abbreviateLabel } from '../utils/label-text';
 import { useOpenTrial } from './useOpenTrial';
 import { usePreference } from './usePreference';
 import { useRecorder } from './useServices';
@@ -39,8 +40,7 @@ export function useHeatMap(): HeatMap | null {
     const getPlotFill = ({ id }: Plot): PlotFill | null => {
       const { status, value } = getSummary(id);
       if (value === null) return STATUS_FILLS[status];
-      const text = formatHeatValue(trait, value);
-      const mark = text.length > MAX_MARK_LENGTH ? `${text.slice(0, MAX_MARK_LENGTH - 1)}…` : text;
+      const mark = abbreviateLabel(formatHeatValue(trait, value), MAX_MARK_LENGTH);
       return { color: scale.getColor(value), opacity: 1, mark };
     };
     return { trait, scale, getPlotFill };

@@ -137,7 +137,7 @@ describe('the map', () => {
     target.clearSelection();
     expect(getTarget()).toBe('order 202');
     disconnect();
-    expect(target.store.getState().target).toBeNull();
+    expect(getTarget()).toBe('tapped 202');
   });
 
   it('follows the position after 1 s, without a further fix', async () => {

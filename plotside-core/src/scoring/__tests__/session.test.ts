@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { findFlaggedStep } from '../index.ts';
 import {
   createObservation,
   createScorer,
@@ -153,6 +154,27 @@ describe('a visit', () => {
     capture('photo', '101');
     expect(scorer.getStep()).toBe('102 photo 1');
     expect(scorer.tap('undo').write).toMatchObject({ kind: 'delete', entryId: 'p' });
+  });
+});
+
+describe('the out-of-range notice', () => {
+  const getFlaggedValue = ({ session, context }) =>
+    findFlaggedStep(session, context.items)?.reading.value;
+
+  it('lasts through the rest of the visit and the whole of the next', () => {
+    const scorer = createScorer([HEIGHT, RUST]);
+    const flaggedValues = ['140', '1', '40', '1'].map(
+      (digits) => scorer.enterNumber(digits) && getFlaggedValue(scorer),
+    );
+    expect(flaggedValues).toEqual([140, 140, 140, undefined]);
+  });
+
+  it('ends when the value is corrected', () => {
+    const scorer = createScorer([HEIGHT]);
+    scorer.enterNumber('140');
+    scorer.tap('previous');
+    scorer.enterNumber('40');
+    expect(getFlaggedValue(scorer)).toBeUndefined();
   });
 });
 

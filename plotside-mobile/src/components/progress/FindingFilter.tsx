@@ -35,7 +35,7 @@ export function FindingFilter({
             onPress={() => onSelect(kind)}
           >
             <AppText weight="medium" tone={isChecked ? 'brand' : 'secondary'}>
-              {`${progressStrings.findings[kind]} ${formatInteger(findings[kind].length)}`}
+              {`${progressStrings.findings[kind]} (${formatInteger(findings[kind].length)})`}
             </AppText>
           </Pressable>
         );

@@ -34,11 +34,11 @@ function describeFinding(trait: Trait, { kind, plot, observations }: PlotFinding
     case 'incomplete':
       return progressStrings.formatSubsamples(observations.length, trait.subsampleCount);
     case 'flagged':
-      return `${readings.join(', ')} · ${captureStrings.formatOutOfRange(trait)}`;
+      return `${readings.join(' · ')}\n${captureStrings.formatOutOfRange(trait)}`;
     case 'disputed':
       return observations
         .map(({ recorderName }, index) => `${recorderName}: ${readings[index]}`)
-        .join(' · ');
+        .join('\n');
     case 'unscorable':
       return observations.map(({ missingReason }) => missingReason).join(', ');
   }

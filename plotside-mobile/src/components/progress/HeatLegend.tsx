@@ -1,23 +1,21 @@
 import type { HeatScale, Trait } from '@plotside/core';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { progressStrings } from '../../constants/strings/progress';
 import { useHeatMapSwitch } from '../../hooks/useHeatMap';
 import { formatHeatClass } from '../../utils/heat-text';
+import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
-import { RoundButton } from '../ui/RoundButton';
-import { SurfaceCard } from '../ui/SurfaceCard';
 
 const strings = progressStrings.heatMap;
 
 export function HeatLegend({ trait, scale }: { trait: Trait; scale: HeatScale }): ReactElement {
   const [, setIsShown] = useHeatMapSwitch();
   return (
-    <SurfaceCard
+    <View
       role="group"
       aria-label={strings.legend}
-      className="flex-row items-center gap-1 pl-3"
+      className="flex-row items-center rounded-input bg-input pl-3"
     >
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2.5 gap-y-1 py-1.5">
         {scale.classes.map((heatClass) => (
@@ -34,7 +32,12 @@ export function HeatLegend({ trait, scale }: { trait: Trait; scale: HeatScale })
           </AppText>
         ) : null}
       </View>
-      <RoundButton icon={X} label={strings.hide} onPress={() => setIsShown(false)} />
-    </SurfaceCard>
+      <ActionButton
+        variant="text"
+        isCompact
+        label={strings.hide}
+        onPress={() => setIsShown(false)}
+      />
+    </View>
   );
 }

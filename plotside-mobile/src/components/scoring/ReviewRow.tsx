@@ -13,7 +13,7 @@ function formatEntries(entries: readonly Revision[]): string {
     ({ kind, value, missingReason, sample }) =>
       value ?? missingReason ?? sample?.sampleCode ?? entryStrings.kinds[kind],
   );
-  return texts.join(', ') || strings.noValue;
+  return texts.join(' · ') || strings.noValue;
 }
 
 interface ReviewRowProps {

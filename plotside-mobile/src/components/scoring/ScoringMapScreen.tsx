@@ -41,7 +41,6 @@ export function ScoringMapScreen(): ReactElement {
   ) : (
     setup && <SetupPanel setup={setup} onChange={changeSetup} onClose={closeSetup} />
   );
-  const shownHeatMap = panel ? null : heatMap;
 
   return (
     <ScoringServiceProvider value={scoring}>
@@ -50,12 +49,10 @@ export function ScoringMapScreen(): ReactElement {
           panel={panel}
           focus={focus}
           route={routePlots}
-          getPlotFill={shownHeatMap?.getPlotFill}
-          legend={
-            shownHeatMap && <HeatLegend trait={shownHeatMap.trait} scale={shownHeatMap.scale} />
-          }
+          getPlotFill={panel ? undefined : heatMap?.getPlotFill}
           cardOffer={
             <>
+              {heatMap && <HeatLegend trait={heatMap.trait} scale={heatMap.scale} />}
               {trait && <RoundGate traits={[trait]} />}
               {nextPlot && <NextPlotOffer plot={nextPlot} />}
             </>

@@ -1,8 +1,9 @@
-import { findVisitItem, selectTraitItems } from '@plotside/core';
+import { findVisitItem } from '@plotside/core';
 import { memo, useCallback, useState, type ReactElement } from 'react';
 import { scoringStrings } from '../../constants/strings/scoring';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useRunnerState, useScoringService } from '../../hooks/useScoring';
+import { useVisitTraits } from '../../hooks/useVisitTraits';
 import type { ActiveRun } from '../../services/scoring/scoring.service';
 import { WrongPlotNotice } from '../position/WrongPlotNotice';
 import { RoundGate } from '../progress/RoundGate';
@@ -25,6 +26,7 @@ export const ScoringPanel = memo(function ScoringPanel({ run }: { run: ActiveRun
   const [sheetName, setSheetName] = useState<PanelSheetName | null>(null);
   const plot = (step && getPlot(step.plotId)) ?? null;
   const item = findVisitItem(run.items, step) ?? run.items[0]!;
+  const traits = useVisitTraits(run.items);
 
   const showSheet = useCallback(
     (name: PanelSheetName | null) => {
@@ -64,10 +66,7 @@ export const ScoringPanel = memo(function ScoringPanel({ run }: { run: ActiveRun
           onSwitchPlot={({ id }) => runner.dispatchEvent({ type: 'select-plot', plotId: id })}
         />
       )}
-      <RoundGate
-        traits={selectTraitItems(run.items).map(({ trait }) => trait)}
-        onAnswer={guardKeys}
-      >
+      <RoundGate traits={traits} onAnswer={guardKeys}>
         {renderBody()}
       </RoundGate>
       {sheetName && <PanelSheet name={sheetName} run={run} onShowSheet={showSheet} />}

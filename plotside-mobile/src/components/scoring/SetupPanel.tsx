@@ -14,6 +14,7 @@ import { scoringStrings } from '../../constants/strings/scoring';
 import { useHeatMapSwitch } from '../../hooks/useHeatMap';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useScoringService } from '../../hooks/useScoring';
+import { useVisitTraits } from '../../hooks/useVisitTraits';
 import {
   startSetupAt,
   toggleSetupOrder,
@@ -87,6 +88,7 @@ export function SetupPanel({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { plan, firstPlot } = setup;
   const choices = resolveItemChoices(traits, plan.itemKeys);
+  const visitTraits = useVisitTraits(choices);
   const start = useMutation({
     mutationFn: async () => {
       setIsHeatMapShown(false);
@@ -126,9 +128,7 @@ export function SetupPanel({
         {plan.isFollowingPosition ? strings.positionHint : strings.orderHint}
       </AppText>
       {start.isError && <Notice tone="danger" message={commonStrings.readFailedTitle} />}
-      <RoundGate
-        traits={choices.flatMap((choice) => (choice.kind === 'measurement' ? choice.trait : []))}
-      >
+      <RoundGate traits={visitTraits}>
         <ActionButton
           label={isFirstPlotKnown ? strings.formatStartAt(firstPlot.label) : strings.start}
           busyLabel={start.isPending && commonStrings.loading}

@@ -19,7 +19,7 @@ export const StepActions = memo(function StepActions({
   run,
   onShowSheet,
 }: ShowSheetProps & { run: ActiveRun }): ReactElement {
-  const { runner, pressInput, getContext } = useScoringService();
+  const { freezeTarget, pressInput, getContext } = useScoringService();
   const { hasPrevious, canUndo, itemKind, hasSubsamples } = useRunnerState(
     useShallow(({ session }) => {
       const step = session.isTurnPending ? null : session.step;
@@ -51,7 +51,7 @@ export const StepActions = memo(function StepActions({
         label={captureStrings.cannotScore}
         isDisabled={itemKind !== 'measurement'}
         onPress={() => {
-          runner.dispatchEvent({ type: 'freeze' });
+          freezeTarget();
           onShowSheet('missing');
         }}
       />

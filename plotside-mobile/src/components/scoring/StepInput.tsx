@@ -24,7 +24,7 @@ import { ActionButton } from '../ui/ActionButton';
 
 /** Empties at once on saving, so text that arrives during the write starts the next value. */
 function TextEntry(): ReactElement {
-  const { runner, submitText } = useScoringService();
+  const { runner, submitText, freezeTarget } = useScoringService();
   const [text, setText] = useState(() => runner.store.getState().session.typedText);
 
   useEffect(
@@ -57,6 +57,7 @@ function TextEntry(): ReactElement {
         blurOnSubmit={false}
         value={text}
         onChangeText={changeText}
+        onOpenScanner={freezeTarget}
         onScan={saveText}
         onSubmitText={saveText}
       />
@@ -72,13 +73,13 @@ function CaptureButton({
   kind: 'photo' | 'sample';
   hasTarget: boolean;
 }): ReactElement {
-  const { runner } = useScoringService();
+  const { runner, freezeTarget } = useScoringService();
   const trialId = useOpenTrial().trial.id;
 
   function startCapture(): void {
     const plotId = runner.store.getState().session.step?.plotId;
     if (!plotId) return;
-    runner.dispatchEvent({ type: 'freeze' });
+    freezeTarget();
     openCapture(trialId, { kind, plotId });
   }
 
@@ -95,7 +96,7 @@ function CaptureButton({
 /** No key shows the plot's value as selected, so a save re-renders none of them. */
 function TraitKeys({ trait }: Pick<TraitItem, 'trait'>): ReactElement {
   const { clock } = useAdapters();
-  const { pressInput } = useScoringService();
+  const { pressInput, freezeTarget } = useScoringService();
   const selectValue = useCallback(
     (value: EntryValue) => pressInput({ type: 'value', value }),
     [pressInput],
@@ -115,7 +116,13 @@ function TraitKeys({ trait }: Pick<TraitItem, 'trait'>): ReactElement {
     case 'categorical':
       return <CategoryKeys categories={trait.categories ?? []} onSelect={selectValue} />;
     case 'date':
-      return <DateKeys today={getCalendarDay(clock.getTimeMs())} onSelect={selectValue} />;
+      return (
+        <DateKeys
+          today={getCalendarDay(clock.getTimeMs())}
+          onOpenCalendar={freezeTarget}
+          onSelect={selectValue}
+        />
+      );
     case 'text':
       return <TextEntry />;
   }

@@ -1,4 +1,12 @@
-import { isOutOfRange, parseDecimal, type Plot, type Trait, type TraitItem } from '@plotside/core';
+import {
+  isOutOfRange,
+  parseDecimal,
+  type Observation,
+  type Plot,
+  type ScoringStep,
+  type Trait,
+  type TraitItem,
+} from '@plotside/core';
 import { memo, useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -29,26 +37,22 @@ const TypedValue = memo(function TypedValue({ trait }: { trait: Trait }): ReactE
   );
 });
 
-/** What the plot already has in this round: the step's own value, and the running mean. */
+/** The running mean and the step's own value. A colleague's value would bias a second opinion. */
 function describeRecorded(
   item: TraitItem,
-  plot: Plot,
-  subsampleNumber: number,
-  recorderId: string,
+  { plotId, subsampleNumber }: Omit<ScoringStep, 'itemKey'>,
+  isVisible: (observation: Observation) => boolean,
 ): string[] {
-  const { observations, value } = item.getSummary(plot.id);
+  const { observations, value } = item.getSummary(plotId);
   const current = observations.find((other) => other.subsampleNumber === subsampleNumber);
   const details: string[] = [];
   if (item.trait.subsampleCount > 1 && typeof value === 'number') {
     details.push(captureStrings.formatMean(formatTraitValue(item.trait, value)));
   }
-  if (current) {
-    const recorderName = current.recorderId === recorderId ? null : current.recorderName;
-    details.push(
-      strings.formatRecorded(scoringStrings.formatReading(item.trait, current), recorderName),
-    );
-  }
-  return details;
+  if (!current) return details;
+  return isVisible(current)
+    ? [...details, strings.formatRecorded(scoringStrings.formatReading(item.trait, current))]
+    : [strings.formatRecordedBy(current.recorderName)];
 }
 
 function describeBackground(item: LiveVisitItem, plot: Plot): string[] {
@@ -69,10 +73,14 @@ export function StepSummary({ item, plot, onShowSheet }: StepSummaryProps): Reac
   const recorderId = useRecorder().id;
   const [{ isRevealing }] = useScoringOptions();
   const subsampleNumber = useRunnerState(({ session }) => session.step?.subsampleNumber ?? 1);
+  const isVisible = (observation: Observation): boolean =>
+    isRevealing || observation.recorderId === recorderId;
   const details = useStore(item.live.store, () => {
     if (!plot) return '';
     const recorded =
-      item.kind === 'measurement' ? describeRecorded(item, plot, subsampleNumber, recorderId) : [];
+      item.kind === 'measurement'
+        ? describeRecorded(item, { plotId: plot.id, subsampleNumber }, isVisible)
+        : [];
     return [...recorded, ...(isRevealing ? describeBackground(item, plot) : [])].join(' · ');
   });
   const showVisitSheet = useCallback(() => onShowSheet('visit'), [onShowSheet]);

@@ -3,7 +3,6 @@ import { captureStrings } from '../../constants/strings/capture';
 import { scoringStrings } from '../../constants/strings/scoring';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useScoringOptions } from '../../hooks/useScoring';
-import { useStickyTrait } from '../../hooks/useStickyTrait';
 import { listItemChoices, resolveItemChoices } from '../../services/scoring/visit-items';
 import { ActionButton } from '../ui/ActionButton';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -26,7 +25,6 @@ interface VisitSheetProps {
 /** Chooses the ordered set of things to record on each plot, and the recorder's options. */
 export function VisitSheet({ initialItemKeys, onClose, children }: VisitSheetProps): ReactElement {
   const { traits } = useOpenTrial();
-  const { selectTrait } = useStickyTrait();
   const [options, setOptions] = useScoringOptions();
   const [itemKeys, setItemKeys] = useState(() =>
     resolveItemChoices(traits, initialItemKeys).map(({ key }) => key),
@@ -38,13 +36,7 @@ export function VisitSheet({ initialItemKeys, onClose, children }: VisitSheetPro
     );
   }
 
-  function closeSheet(): void {
-    const firstTraitChoice = resolveItemChoices(traits, itemKeys).find(
-      (choice) => choice.kind === 'measurement',
-    );
-    if (firstTraitChoice) selectTrait(firstTraitChoice.trait.id);
-    onClose(itemKeys.length > 0 ? itemKeys : initialItemKeys);
-  }
+  const closeSheet = (): void => onClose(itemKeys.length > 0 ? itemKeys : initialItemKeys);
 
   return (
     <SheetDialog

@@ -36,7 +36,7 @@ export const progressStrings = {
 
   heatMap: {
     show: 'Show heat map',
-    hide: 'Hide heat map',
+    hide: 'Hide',
     noValues: 'No values for a heat map yet',
     legend: 'Heat map legend',
     all: 'Any value',

@@ -1,11 +1,16 @@
 import type { GridAxis, Reading, ScoringRefusal, ShiftDirection, Trait } from '@plotside/core';
 import { formatTraitValue } from '../../utils/entry-text';
 import { formatCount } from '../../utils/format';
+import { abbreviateLabel } from '../../utils/label-text';
 import { entryStrings } from './entries';
+
+const MAX_INLINE_LABEL_LENGTH = 14;
+
+const fitLabel = (label: string): string => abbreviateLabel(label, MAX_INLINE_LABEL_LENGTH);
 
 export const scoringStrings = {
   startScoring: 'Start scoring',
-  formatNextPlot: (label: string): string => `Next: ${label}`,
+  formatNextPlot: (label: string): string => `Next: ${fitLabel(label)}`,
   getItemName: (
     item: { kind: 'measurement'; trait: Trait } | { kind: 'photo' | 'sample' },
   ): string => (item.kind === 'measurement' ? item.trait.name : entryStrings.kinds[item.kind]),
@@ -26,7 +31,7 @@ export const scoringStrings = {
     orderHint: 'Tap a plot on the map to start there.',
     positionHint: 'Scores the plot you have stood in for a second. Narrow plots need a receiver.',
     start: 'Start',
-    formatStartAt: (label: string): string => `Start at ${label}`,
+    formatStartAt: (label: string): string => `Start at ${fitLabel(label)}`,
   },
 
   options: {
@@ -42,8 +47,8 @@ export const scoringStrings = {
       subtitle: 'A keyboard device enters numbers, instead of finding stakes.',
     },
     isRevealing: {
-      title: 'Show treatment and earlier rounds',
-      subtitle: 'Knowing them can bias a score.',
+      title: 'Show treatment and other values',
+      subtitle: 'Earlier rounds’ and colleagues’. They can bias a score.',
     },
   },
 
@@ -55,14 +60,15 @@ export const scoringStrings = {
     skip: 'Skip',
     capture: { photo: 'Take photo', sample: 'Collect sample' },
     formatSubsample: (number: number, count: number): string => `${number} of ${count}`,
-    formatRecorded: (reading: string, recorderName: string | null): string =>
-      recorderName ? `Recorded ${reading} by ${recorderName}` : `Recorded ${reading}`,
+    formatRecorded: (reading: string): string => `Recorded ${reading}`,
+    formatRecordedBy: (recorderName: string): string => `Already recorded by ${recorderName}`,
     formatEarlierRound: (value: string): string => `Earlier round: ${value}`,
-    formatSaved: (reading: string, label: string): string => `Saved ${reading} on ${label}`,
+    formatSaved: (reading: string, label: string): string =>
+      `Saved ${reading} on ${fitLabel(label)}`,
     needsPlot: 'Waiting for a plot',
     ready: 'Ready',
     formatSkipped: (label: string, isPartial: boolean): string =>
-      isPartial ? `Finished early on ${label}` : `Skipped ${label}`,
+      isPartial ? `Finished early on ${fitLabel(label)}` : `Skipped ${fitLabel(label)}`,
     refusals: {
       'half-typed': 'Save or undo the typed value first',
       'turn-pending': 'Confirm the plot to save what you tapped',

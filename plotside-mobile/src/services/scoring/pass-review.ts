@@ -57,7 +57,10 @@ export async function loadPassReview(
     );
 
   async function reviewPlot(plot: Plot, isInPass: boolean): Promise<ReviewedPlot> {
-    const history = await entries.getPlotHistoryQuery(plot.trialId, plot.id).queryFn();
+    const hasEntries = items.some(({ live }) => live.byPlot.has(plot.id));
+    const history = hasEntries
+      ? await entries.getPlotHistoryQuery(plot.trialId, plot.id).queryFn()
+      : [];
     const revisions = history.map(({ revision }) => revision).filter(isFromRun);
     const hasOtherValues = selectTraitItems(items)
       .flatMap((item) => item.getSummary(plot.id).observations)

@@ -2,9 +2,10 @@ import { summarisePlot, type Plot, type PlotSummary, type Trait } from '@plotsid
 import type { LiveObservations } from '../entries/observation.service';
 
 export interface LiveProgress {
+  /** Has a new identity after each change. */
   getSummary(plotId: string): PlotSummary;
-  /** The plots, archived ones aside, that are complete in the round. */
-  completeCount: number;
+  /** The plots, archived ones aside, that are complete in the round. Counted when first read. */
+  readonly completeCount: number;
 }
 
 /**
@@ -17,25 +18,34 @@ export function createProgressTracker(
   roundStartAt: string,
   getPlot: (plotId: string) => Plot | undefined,
 ): () => LiveProgress {
-  const completePlotIds = new Set<string>();
+  let completePlotIds: Set<string> | undefined;
   let latest: { version: number; progress: LiveProgress } | undefined;
+  const getSummary = (plotId: string): PlotSummary =>
+    summarisePlot(trait, byPlot.get(plotId), roundStartAt);
+
+  function updateCompletePlots(completeIds: Set<string>, plotIds: Iterable<string>): Set<string> {
+    for (const plotId of plotIds) {
+      if (getPlot(plotId)?.archived === false && getSummary(plotId).isComplete)
+        completeIds.add(plotId);
+      else completeIds.delete(plotId);
+    }
+    return completeIds;
+  }
 
   return () => {
     const { version, changedPlotIds } = store.getState();
     if (latest?.version === version) return latest.progress;
-
-    const getSummary = (plotId: string): PlotSummary =>
-      summarisePlot(trait, byPlot.get(plotId), roundStartAt);
     const isIncremental = latest?.version === version - 1;
-    if (!isIncremental) completePlotIds.clear();
-    for (const plotId of isIncremental ? changedPlotIds : byPlot.keys()) {
-      if (getPlot(plotId)?.archived === false && getSummary(plotId).isComplete) {
-        completePlotIds.add(plotId);
-      } else {
-        completePlotIds.delete(plotId);
-      }
-    }
-    latest = { version, progress: { getSummary, completeCount: completePlotIds.size } };
-    return latest.progress;
+    completePlotIds = isIncremental
+      ? completePlotIds && updateCompletePlots(completePlotIds, changedPlotIds)
+      : undefined;
+    const progress: LiveProgress = {
+      getSummary: (plotId) => getSummary(plotId),
+      get completeCount() {
+        return (completePlotIds ??= updateCompletePlots(new Set(), byPlot.keys())).size;
+      },
+    };
+    latest = { version, progress };
+    return progress;
   };
 }

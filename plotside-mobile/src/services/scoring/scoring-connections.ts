@@ -14,7 +14,10 @@ import type { TrialPositionService } from '../position/trial-position.service';
 import type { SessionRunner } from './session-runner';
 import type { LiveVisitItem } from './visit-items';
 
-/** Shows the session's plot on the map, and hands a tapped plot to the session. */
+/**
+ * Shows the session's plot on the map, and hands a tapped plot to the session. On disconnecting,
+ * the plot stays on the card, ready for a note.
+ */
 export function connectTarget(
   runner: SessionRunner,
   target: TargetService,
@@ -53,6 +56,10 @@ export function connectTarget(
   updateTarget();
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
+    const { frozenTarget } = target.store.getState();
+    const isKept =
+      frozenTarget && frozenTarget === shownTarget && frozenTarget.source !== 'proposal';
+    if (isKept) target.selectPlot(frozenTarget.plots[0]!);
     releaseTarget();
   };
 }
@@ -101,7 +108,9 @@ export function connectCaptures(
     const entryId = live.byPlot
       .get(plotId)
       ?.find((entry) => entry.recorderId === recorderId && entry.recordedAt > stepShownAt)?.entryId;
-    if (entryId) runner.dispatchEvent({ type: 'captured', kind, plotId, entryId });
+    if (!entryId) return;
+    runner.dispatchEvent({ type: 'captured', kind, plotId, entryId });
+    runner.dispatchEvent({ type: 'reveal-keys', tapAtMs: clock.getMonotonicMs() });
   }
 
   const subscriptions = [

@@ -65,6 +65,8 @@ export interface ScoringService {
   submitText(text: string): void;
   /** Call from each other button after which the keys appear, so a double tap presses none. */
   guardKeys(): void;
+  /** Keeps the position from changing the plot while its value is entered on a sheet or a form. */
+  freezeTarget(): void;
   getContext(run: ActiveRun): ScoringContext;
 }
 
@@ -243,6 +245,7 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     loadTrial,
     pressInput,
     submitText: (text) => pressInput({ type: 'submit', text }),
+    freezeTarget: () => runner.dispatchEvent({ type: 'freeze' }),
     guardKeys: () => pressInput({ type: 'reveal-keys' }),
     async startScoring({ plan, route, firstPlot }) {
       const items = await loadVisitItems(dependencies, openTrial, plan.itemKeys);

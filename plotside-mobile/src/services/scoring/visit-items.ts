@@ -15,7 +15,7 @@ import { getRoundPreference, type ScoringOptions } from './scoring-preferences';
 type CaptureItem = Exclude<VisitItem, TraitItem>;
 
 /** A visit item before its values are loaded. */
-type ItemChoice = Pick<TraitItem, 'key' | 'kind' | 'trait'> | CaptureItem;
+export type ItemChoice = Pick<TraitItem, 'key' | 'kind' | 'trait'> | CaptureItem;
 
 interface LiveTraitItem extends TraitItem {
   /** What the plot displayed before the current round began. */
