@@ -44,7 +44,7 @@ export function createFaultyNetwork(simulation: Simulation): Interceptor {
     ],
     'repeated response': [
       3,
-      async (request, forward) => lastResponses.get(getRoute(request.url)) ?? forward(request),
+      async (request, forward) => lastResponses.get(getReplayKey(request.url)) ?? forward(request),
     ],
     '500 before storing': [2, async () => createErrorResponse('internal_error')],
     '502 after storing': [
@@ -58,15 +58,16 @@ export function createFaultyNetwork(simulation: Simulation): Interceptor {
   };
   const faultProbability = random.drawItem([0.05, 0.25, 0.6]);
   const lastResponses = new Map<string, BackendResponse>();
-  /** An upload may receive the answer to an earlier upload; a download, only to the same URL. */
-  const getRoute = (url: string): string => (url.startsWith('/media') ? '/media' : url);
+  /** The key under which an earlier response is replayed. No response outlives a restore. */
+  const getReplayKey = (url: string): string =>
+    `${simulation.eventCounts.get('backup restored')} ${url.startsWith('/media') ? '/media' : url}`;
 
   return (request, forwardRequest) => {
     const forward: RequestHandler = async () => {
       const response = await forwardRequest(request);
       ledger.recordExchange(request, response);
       if (response.status === 200 && !request.url.startsWith('/devices')) {
-        lastResponses.set(getRoute(request.url), {
+        lastResponses.set(getReplayKey(request.url), {
           ...response,
           body: JSON.stringify(response.body),
         });

@@ -9,7 +9,7 @@ function indexById<Item extends { id: string }>(items: readonly Item[]): Record<
   return JSON.parse(JSON.stringify(Object.fromEntries(items.map((item) => [item.id, item]))));
 }
 
-async function assertSavesStoredOnce({ admin, ledger }: Simulation): Promise<void> {
+async function assertSavesStoredOnce({ admin, ledger, eventCounts }: Simulation): Promise<void> {
   const savesByEntry = groupItems([...ledger.confirmedSaves], ([, { revision }]) => revision.id);
   for (const [entryId, saves] of savesByEntry) {
     const storedRevisions = await admin
@@ -18,10 +18,17 @@ async function assertSavesStoredOnce({ admin, ledger }: Simulation): Promise<voi
         assert.fail(`Confirmed entry ${entryId} is not on the server: ${error}`),
       );
     const storedKeys = storedRevisions.map(getContentKey);
-    for (const [key, { phones }] of saves) {
+    for (const [key, { revision, phones }] of saves) {
+      // After a restore, an edit is refused until another phone has uploaded its photo again, and a
+      // deletion does not wait for it.
+      const isSuperseded =
+        eventCounts.has('backup restored') &&
+        revision.kind === 'photo' &&
+        revision.revision > 1 &&
+        storedRevisions.some(({ deleted, revisedAt }) => deleted && revisedAt > revision.revisedAt);
       const copyCount = storedKeys.filter((storedKey) => storedKey === key).length;
       assert(
-        copyCount >= 1 && copyCount <= phones.size,
+        (copyCount >= 1 || isSuperseded) && copyCount <= phones.size,
         `The server has ${copyCount} copies of ${key}`,
       );
     }

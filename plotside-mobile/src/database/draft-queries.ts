@@ -1,4 +1,4 @@
-import { desc } from 'drizzle-orm';
+import { desc, sql } from 'drizzle-orm';
 import type { Executor } from './database';
 import { isInList } from './json-sql';
 import { drafts, media } from './schema';
@@ -14,6 +14,11 @@ export async function upsertDraft(executor: Executor, draft: DraftRow): Promise<
     .insert(drafts)
     .values(draft)
     .onConflictDoUpdate({ target: drafts.entryId, set: draft });
+}
+
+/** One statement, so that no two drafts can both claim the camera's photo. */
+export async function updateCameraDraft(executor: Executor, entryId: string | null): Promise<void> {
+  await executor.update(drafts).set({ isAwaitingCamera: sql`${drafts.entryId} is ${entryId}` });
 }
 
 export async function deleteDrafts(executor: Executor, entryIds: readonly string[]): Promise<void> {

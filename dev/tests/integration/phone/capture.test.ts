@@ -67,6 +67,23 @@ describe('a photo', () => {
     expect([...phone.media.documents.values()]).toEqual([...phone.media.cache.values()]);
   });
 
+  test('recovered after a kill never goes to a draft whose capture a full disk interrupted', async () => {
+    const { phone, plotIds, clock } = await setUpPhone();
+    const { photos, drafts } = phone.organisation;
+    const [first, second] = plotIds.map((plotId) => phone.createDraft({ plotIds: [plotId] }));
+    await drafts.saveDraft(second);
+    phone.media.onCapture = () => (phone.disk.isFull = true);
+    expect(await getRejectionCode(photos.capturePhoto(first))).toBe('storage-full');
+    phone.disk.isFull = false;
+    phone.clockOffsetMs = -1_000;
+    phone.media.onCapture = () => (phone.process.kill(), true);
+    void photos.capturePhoto(second);
+    await phone.process.exited;
+    await phone.restartApp();
+    await clock.advanceTime(0);
+    expect(phone.getDrafts().filter(({ mediaIds }) => mediaIds.length > 0)).toMatchObject([second]);
+  });
+
   test('is replaced by a retake, kept after a cancelled one, and deleted with its draft', async () => {
     const { phone, clock } = await setUpPhone();
     const { photos, drafts } = phone.organisation;

@@ -118,6 +118,24 @@ describe('two phones', () => {
   });
 });
 
+test('an entry that arrives before its trait can be edited', async () => {
+  const { phone, admin, clock, trialInput, addPhone } = await setUpPhone();
+  phone.interceptRoute('/sync/entries', (request, forward) =>
+    clock.sleep(10_000).then(() => forward(request)),
+  );
+  await clock.advanceTime(MINUTE_MS);
+  await admin.publishTrial(TRIAL_ID, {
+    ...trialInput,
+    traits: [{ id: 'new', name: 'New', type: 'numeric' }],
+  });
+  const { id } = await (await addPhone()).saveHeight(1, { traitId: 'new' });
+  await clock.advanceTime(5_000);
+  expect((await openTrial(phone)).getTrait('new')).toBeUndefined();
+  await phone.organisation.entries.editEntry(id, { value: 2 });
+  await clock.advanceTime(1_000);
+  expect(await admin.listEntries(TRIAL_ID)).toMatchObject([{ value: 2 }]);
+});
+
 test('a download neither confirms nor replaces a queued revision', async () => {
   const { phone, clock } = await setUpPhone();
   const { id } = await phone.saveHeight(1);

@@ -5,6 +5,7 @@ import {
   deleteMedia,
   insertMedia,
   selectDrafts,
+  updateCameraDraft,
   upsertDraft,
   type DraftRow,
 } from '../../database/draft-queries';
@@ -55,6 +56,14 @@ export async function createDraftService(
   function replaceDraft(entryId: string, draft: Draft | null): void {
     const otherDrafts = allDrafts.filter((other) => other.entryId !== entryId);
     allDrafts = draft ? [draft, ...otherDrafts] : otherDrafts;
+    publishDrafts();
+  }
+
+  function markCameraDraft(entryId: string | null): void {
+    allDrafts = allDrafts.map((draft) => ({
+      ...draft,
+      isAwaitingCamera: draft.entryId === entryId,
+    }));
     publishDrafts();
   }
 
@@ -117,15 +126,12 @@ export async function createDraftService(
         transaction.onCommit(() => replaceDraft(entryId, null));
       }),
     getCameraDraft: () => allDrafts.find((draft) => draft.isAwaitingCamera),
-    setCameraDraft: async (entryId) => {
-      const changedDrafts = allDrafts.filter(
-        (draft) => draft.isAwaitingCamera !== (draft.entryId === entryId),
-      );
-      await Promise.all(
-        changedDrafts.map((draft) =>
-          writeDraft({ ...draft, isAwaitingCamera: !draft.isAwaitingCamera }),
-        ),
-      );
+    setCameraDraft: (entryId) => {
+      markCameraDraft(null);
+      return database.write(async ({ executor, onCommit }) => {
+        await updateCameraDraft(executor, entryId);
+        onCommit(() => markCameraDraft(entryId));
+      });
     },
     attachPhoto: (entryId, photo) =>
       database.write(async (transaction) => {

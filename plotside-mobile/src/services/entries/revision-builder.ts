@@ -69,6 +69,8 @@ function normaliseRevision(candidate: Revision, traits: Trait[] | undefined): Re
   try {
     const revision = parseInput(revisionSchema, JSON.parse(json));
     const traitTypes = new Map(traits?.map((trait) => [trait.id, trait.type]));
+    // The trial on this phone can be older than a downloaded entry, so the server decides.
+    if (revision.traitId !== undefined && !traitTypes.has(revision.traitId)) return revision;
     const trial = traits && { plotIds: ANY_ID, traitTypes };
     validateRevision(revision, { trial, memberIds: ANY_ID, mediaIds: ANY_ID });
     return revision;
@@ -79,7 +81,7 @@ function normaliseRevision(candidate: Revision, traits: Trait[] | undefined): Re
 
 function flagRange(revision: Revision, traits: Trait[] | undefined): Revision {
   const trait = traits?.find(({ id }) => id === revision.traitId);
-  return { ...revision, outOfRange: trait ? isOutOfRange(trait, revision.value) : false };
+  return trait ? { ...revision, outOfRange: isOutOfRange(trait, revision.value) } : revision;
 }
 
 /** A value and a missing reason exclude each other, so setting one clears the other. */
