@@ -74,6 +74,7 @@ async function composeServices(
     close: async () => {
       sync.stop();
       session.stop();
+      recorders.stop();
       await database.close();
       queryClient.removeQueries({ queryKey: [device.deviceId] });
     },

@@ -32,14 +32,17 @@ describe('PINs', () => {
     expect(await enterWrongPins(phone, 1)).toMatchObject([{ remainingAttemptCount: 4 }]);
   });
 
-  test('a clock that moves back does not extend the lock', async () => {
-    const { phone, clock } = await setUpPhone();
-    await enterWrongPins(phone, 5);
-    phone.clockOffsetMs = -600 * MINUTE_MS;
-    await phone.launchApp();
-    await clock.advanceTime(MINUTE_MS);
-    expect(await enterPin(phone, HEADLESS_PIN)).toEqual({ status: 'accepted' });
-  });
+  test.each([false, true])(
+    'a clock that moves back does not extend the lock (restart: %s)',
+    async (isRestarted) => {
+      const { phone, clock } = await setUpPhone();
+      await enterWrongPins(phone, 5);
+      phone.clockOffsetMs = -600 * MINUTE_MS;
+      if (isRestarted) await phone.launchApp();
+      await clock.advanceTime(MINUTE_MS);
+      expect(await enterPin(phone, HEADLESS_PIN)).toEqual({ status: 'accepted' });
+    },
+  );
 
   test('a full disk neither lifts the limit nor prevents unlocking', async () => {
     const { phone, clock } = await setUpPhone();

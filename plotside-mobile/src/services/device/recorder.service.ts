@@ -11,11 +11,12 @@ import {
   updateRecorder,
   type RecorderRow,
 } from '../../database/device-queries';
+import type { Unsubscribe } from '../../types/subscription';
 import type { OrganisationContext, ReadonlyStore } from '../service-context';
 import { hashPin, pinSchema } from './pin';
 
 const MAX_FAILED_ATTEMPTS = 5;
-export const PIN_LOCK_DURATION_MS = 60_000;
+const PIN_LOCK_DURATION_MS = 60_000;
 
 export interface Recorder {
   /** The member id, which entries carry as `recorderId`. */
@@ -58,6 +59,7 @@ export interface RecorderService {
   ): Promise<PinResult | { status: 'holder-required' }>;
   hasSameMembers(members: readonly Member[]): boolean;
   storeMembers(transaction: Transaction, members: Member[]): Promise<void>;
+  stop(): void;
 }
 
 function sortByName<Item extends { displayName: string }>(items: Item[]): Item[] {
@@ -70,6 +72,7 @@ export async function createRecorderService(
 ): Promise<RecorderService> {
   const rows = new Map((await database.read(selectRecorders)).map((row) => [row.memberId, row]));
   const mutex = new Mutex();
+  const lockTimers = new Map<string, Unsubscribe>();
   let members = storedMembers;
   const store = createStore(computeState);
   const publishState = (): void => store.setState(computeState());
@@ -110,17 +113,19 @@ export async function createRecorderService(
     publishState();
   }
 
-  /** Shortens a lock that a clock change has left longer than its duration. */
-  async function clampLock(row: RecorderRow): Promise<void> {
-    if (row.lockedUntilMs === null) return;
-    const latestMs = clock.getTimeMs() + PIN_LOCK_DURATION_MS;
-    await setAttempts(row, row.failedAttempts, Math.min(row.lockedUntilMs, latestMs));
+  /** The timer ends the lock on time even if the wall clock moves back meanwhile. */
+  async function startLock(row: RecorderRow, durationMs: number): Promise<number> {
+    const lockedUntilMs = clock.getTimeMs() + durationMs;
+    const endLock = (): void => void setAttempts(row, row.failedAttempts, null);
+    lockTimers.get(row.memberId)?.();
+    lockTimers.set(row.memberId, clock.startTimer(endLock, Math.max(durationMs, 0)));
+    await setAttempts(row, 0, lockedUntilMs);
+    return lockedUntilMs;
   }
 
   async function verifyPin(recorderId: string, pin: string): Promise<PinResult> {
     const row = rows.get(recorderId);
     if (!row || !findMember(recorderId)?.active) return { status: 'inactive' };
-    await clampLock(row);
     if (row.lockedUntilMs !== null && row.lockedUntilMs > clock.getTimeMs()) {
       return { status: 'locked-out', lockedUntilMs: row.lockedUntilMs };
     }
@@ -133,12 +138,13 @@ export async function createRecorderService(
       await setAttempts(row, row.failedAttempts + 1, null);
       return { status: 'wrong-pin', remainingAttemptCount };
     }
-    const lockedUntilMs = clock.getTimeMs() + PIN_LOCK_DURATION_MS;
-    await setAttempts(row, 0, lockedUntilMs);
-    return { status: 'locked-out', lockedUntilMs };
+    return { status: 'locked-out', lockedUntilMs: await startLock(row, PIN_LOCK_DURATION_MS) };
   }
 
-  for (const row of rows.values()) await clampLock(row);
+  for (const row of rows.values()) {
+    if (row.lockedUntilMs === null) continue;
+    await startLock(row, Math.min(row.lockedUntilMs - clock.getTimeMs(), PIN_LOCK_DURATION_MS));
+  }
 
   return {
     store,
@@ -176,6 +182,7 @@ export async function createRecorderService(
         publishState();
         return authorisation;
       }),
+    stop: () => lockTimers.forEach((cancelTimer) => cancelTimer()),
     hasSameMembers: (otherMembers) => JSON.stringify(otherMembers) === JSON.stringify(members),
     storeMembers: async ({ executor, onCommit }, downloadedMembers) => {
       await updateDeviceState(executor, { members: downloadedMembers });
