@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
 import { ContractError, createStringSchema, MAX_NAME_LENGTH, quoteValue } from '@plotside/core';
@@ -7,6 +6,7 @@ import { z } from 'zod';
 import { Database, type QueryExecutor } from '../database/database.ts';
 import { administrators, sessions } from '../database/schema/index.ts';
 import { createNotFoundError } from '../http/errors.ts';
+import { generateCode } from './secrets.ts';
 
 /** Every `email` parameter of `AdministratorsService` is an output of this schema. */
 export const emailSchema = createStringSchema(MAX_NAME_LENGTH)
@@ -22,8 +22,11 @@ const SUMMARY_COLUMNS = {
 
 export type Administrator = Pick<typeof administrators.$inferSelect, keyof typeof SUMMARY_COLUMNS>;
 
+/** Has 90 random bits. */
 export function generatePassword(): string {
-  return randomBytes(18).toString('base64url');
+  return Array.from({ length: 4 }, () => generateCode(5))
+    .join('-')
+    .toLowerCase();
 }
 
 @Injectable()

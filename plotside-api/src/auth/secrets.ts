@@ -1,4 +1,5 @@
-import { createHmac, hash, randomBytes } from 'node:crypto';
+import { createHmac, hash, randomBytes, randomInt } from 'node:crypto';
+import { DEVICE_CODE_ALPHABET } from '@plotside/core';
 
 /** The prefix selects the table to search, and lets secret scanners recognise a leaked value. */
 export const SECRET_PREFIXES = {
@@ -10,6 +11,14 @@ export const SECRET_PREFIXES = {
 
 export function generateSecret(kind: keyof typeof SECRET_PREFIXES): string {
   return SECRET_PREFIXES[kind] + randomBytes(32).toString('base64url');
+}
+
+/** Random text for people to read and type, without look-alike characters. */
+export function generateCode(length: number): string {
+  return Array.from(
+    { length },
+    () => DEVICE_CODE_ALPHABET[randomInt(DEVICE_CODE_ALPHABET.length)],
+  ).join('');
 }
 
 /** A fast hash is sufficient, because every secret has 256 random bits. */

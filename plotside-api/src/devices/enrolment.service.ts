@@ -1,8 +1,6 @@
-import { randomInt } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import {
   ContractError,
-  DEVICE_CODE_ALPHABET,
   DEVICE_CODE_LENGTH,
   ENROLMENT_LIFETIME_MS,
   quoteValue,
@@ -13,7 +11,7 @@ import {
 } from '@plotside/core';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Actor } from '../auth/principal.ts';
-import { deriveDeviceToken, generateSecret, hashSecret } from '../auth/secrets.ts';
+import { deriveDeviceToken, generateCode, generateSecret, hashSecret } from '../auth/secrets.ts';
 import { Database, type QueryExecutor } from '../database/database.ts';
 import { retryOnWriteConflict } from '../database/database-errors.ts';
 import { getDatabaseTime, getSingleRow } from '../database/query-helpers.ts';
@@ -25,13 +23,6 @@ import { createRevocation } from './devices.service.ts';
 /** Prefixes are random because a counter would issue one again after a restore from backup. */
 const SAMPLE_PREFIX_LENGTH = 4;
 const IS_EXPIRED = sql<boolean>`${devices.state} = 'pending' and ${devices.expiresAt} <= now()`;
-
-function generateCode(length: number): string {
-  return Array.from(
-    { length },
-    () => DEVICE_CODE_ALPHABET[randomInt(DEVICE_CODE_ALPHABET.length)],
-  ).join('');
-}
 
 function createExpiryError({ code, expiresAt }: DeviceRow): ContractError {
   const message = `code: Expired at ${expiresAt.toISOString()} (value: ${quoteValue(code)})`;
