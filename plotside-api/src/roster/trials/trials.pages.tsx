@@ -141,6 +141,9 @@ export function TrialPage({
   const trialPath = createPath('trials', trial.id);
   const anyTrait = { id: undefined, name: ANY_TRAIT_LABEL, recordedPlotCount };
   const selectedTrait = traits.find(({ id }) => id === selectedTraitId) ?? anyTrait;
+  const entryCounts = entryTotals
+    .toSorted((left, right) => left.kind.localeCompare(right.kind))
+    .map(({ kind, entryCount }) => <li>{formatCount(entryCount, kind)}</li>);
   const lastReceivedAt = entryTotals[0]?.lastReceivedAt;
   return (
     <PageLayout
@@ -183,11 +186,7 @@ export function TrialPage({
       <Panel>
         <FactList
           facts={{
-            Entries:
-              entryTotals
-                .toSorted((left, right) => left.kind.localeCompare(right.kind))
-                .map(({ kind, entryCount }) => formatCount(entryCount, kind))
-                .join(', ') || 'None yet',
+            Entries: entryCounts.length > 0 ? <ul>{entryCounts}</ul> : 'None yet',
             'Last received': lastReceivedAt && formatAge(lastReceivedAt),
             Published: formatTime(trial.updatedAt),
             'Base map': trial.basemap ? 'Uploaded' : 'None',
