@@ -5,7 +5,8 @@ export function parseJsonBytes(bytes: Uint8Array, sourceName: string): unknown {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    const message = `${sourceName}: Not JSON in the UTF-8 encoding (${(error as Error).message})`;
+    const reason = (error as Error).message.replace(/\s+/g, ' ');
+    const message = `${sourceName}: Not JSON in the UTF-8 encoding (${reason})`;
     throw new ContractError('malformed_request', message);
   }
 }

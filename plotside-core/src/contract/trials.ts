@@ -1,5 +1,13 @@
 import { z } from 'zod';
 import {
+  applyFieldReaders,
+  readBoolean,
+  readKeyword,
+  readNumber,
+  readText,
+  readTextList,
+} from './field-readers.ts';
+import {
   MAX_CATEGORY_COUNT,
   MAX_NAME_LENGTH,
   MAX_SUBSAMPLE_COUNT,
@@ -77,14 +85,16 @@ export type Plot = z.output<typeof plotSchema>;
 export const traitTypeSchema = z.enum(['numeric', 'categorical', 'date', 'text']);
 export type TraitType = z.output<typeof traitTypeSchema>;
 
+const boundSchema = createOptionalSchema(z.number('Expected a number without digit grouping'));
+
 const traitFields = {
   id: idSchema,
   name: nameSchema,
   type: traitTypeSchema,
   description: createOptionalSchema(textSchema),
   unit: createOptionalSchema(createStringSchema(MAX_NAME_LENGTH).trim()),
-  expectedMin: createOptionalSchema(z.number()),
-  expectedMax: createOptionalSchema(z.number()),
+  expectedMin: boundSchema,
+  expectedMax: boundSchema,
   categories: createOptionalSchema(
     z.array(nameSchema).max(MAX_CATEGORY_COUNT).refine(hasUniqueItems, 'Duplicate category'),
   ),
@@ -106,17 +116,29 @@ export const traitSchema = z.object({
 export type Trait = z.output<typeof traitSchema>;
 
 /** A trait as published. An absent `order` is the trait's index in the list, from 1. */
-export const traitDefinitionSchema = z
-  .object({ ...traitFields, order: createOptionalSchema(z.int32()) })
-  .refine((trait) => trait.type !== 'categorical' || Boolean(trait.categories?.length), {
-    path: ['categories'],
-    message: 'A categorical trait needs at least one category',
-  })
-  .refine((trait) => (trait.expectedMin ?? -Infinity) <= (trait.expectedMax ?? Infinity), {
-    path: ['expectedMin'],
-    message: 'Too big: expected a number no greater than expectedMax',
-  });
-export type TraitDefinition = z.output<typeof traitDefinitionSchema>;
+const traitDefinitionSchema = applyFieldReaders(
+  z
+    .object({ ...traitFields, order: createOptionalSchema(z.int32()) })
+    .refine((trait) => trait.type !== 'categorical' || Boolean(trait.categories?.length), {
+      path: ['categories'],
+      message: 'A categorical trait needs at least one category',
+    })
+    .refine((trait) => (trait.expectedMin ?? -Infinity) <= (trait.expectedMax ?? Infinity), {
+      path: ['expectedMin'],
+      message: 'Too big: expected a number no greater than expectedMax',
+    }),
+  {
+    id: readText,
+    name: readText,
+    type: readKeyword,
+    unit: readText,
+    expectedMin: readNumber,
+    expectedMax: readNumber,
+    categories: readTextList,
+    subsampleCount: readNumber,
+    order: readNumber,
+  },
+);
 
 /** Maps the four layout properties to a file's own column names. */
 export const propertyNamesSchema = z.strictObject({
@@ -128,24 +150,33 @@ export const propertyNamesSchema = z.strictObject({
 export type PropertyNames = z.output<typeof propertyNamesSchema>;
 
 /** Body of `PUT /admin/trials/{id}`. `@plotside/core/layout` validates `layout`. */
-export const publishTrialRequestSchema = z.object({
-  name: nameSchema,
-  season: z.union([nameSchema, z.int().transform(String)]),
-  crop: createOptionalSchema(nameSchema),
-  archived: z.boolean().default(false),
-  traits: z
-    .array(traitDefinitionSchema)
-    .max(MAX_TRAIT_COUNT)
-    .superRefine((traits, context) => {
-      traits.forEach((trait, index) => {
-        if (traits.findIndex((other) => other.id === trait.id) === index) return;
-        context.addIssue({ code: 'custom', path: [index, 'id'], message: 'Duplicate trait id' });
-      });
-    }),
-  layout: z.looseObject({}).describe('A GeoJSON FeatureCollection of plot polygons'),
-  propertyNames: createOptionalSchema(propertyNamesSchema),
-  allowGeometryChange: z.boolean().default(false),
-});
+export const publishTrialRequestSchema = applyFieldReaders(
+  z.object({
+    name: nameSchema,
+    season: nameSchema,
+    crop: createOptionalSchema(nameSchema),
+    archived: z.boolean().default(false),
+    traits: z
+      .array(traitDefinitionSchema)
+      .max(MAX_TRAIT_COUNT)
+      .superRefine((traits, context) => {
+        traits.forEach((trait, index) => {
+          if (traits.findIndex((other) => other.id === trait.id) === index) return;
+          context.addIssue({ code: 'custom', path: [index, 'id'], message: 'Duplicate trait id' });
+        });
+      }),
+    layout: z.looseObject({}).describe('A GeoJSON FeatureCollection of plot polygons'),
+    propertyNames: createOptionalSchema(propertyNamesSchema),
+    allowGeometryChange: z.boolean().default(false),
+  }),
+  {
+    name: readText,
+    season: readText,
+    crop: readText,
+    archived: readBoolean,
+    allowGeometryChange: readBoolean,
+  },
+);
 export type PublishTrialRequest = z.output<typeof publishTrialRequestSchema>;
 export type PublishTrialInput = z.input<typeof publishTrialRequestSchema>;
 

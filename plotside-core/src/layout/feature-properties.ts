@@ -6,14 +6,12 @@ import {
   replaceUnstorableCharacters,
   type Plot,
 } from '../contract/index.ts';
-import { parseDecimal } from '../entries/index.ts';
+import { parseUngroupedDecimal } from '../entries/index.ts';
 import { findColumnKey, type LayoutColumns } from './columns.ts';
 import type { JsonObject } from './json.ts';
 import { FeatureFault } from './messages.ts';
 
 const MAX_INT32 = 2 ** 31 - 1;
-/** `1,000` is 1 or 1000, depending on the locale. */
-const AMBIGUOUS_GROUPING_PATTERN = /,\d{3}$/;
 const ZERO_WIDTH_PATTERN = /[\u200B\uFEFF]/g;
 const ZERO_FRACTION_PATTERN = /^(\d+)\.0+$/;
 
@@ -72,8 +70,8 @@ function readText(
 function readGridNumber(record: JsonObject, key: string | undefined): number | undefined {
   const text = readText(record, key, MAX_NAME_LENGTH);
   if (key === undefined || text === undefined) return undefined;
-  const value = parseDecimal(text);
-  if (value === null || !Number.isInteger(value) || AMBIGUOUS_GROUPING_PATTERN.test(text)) {
+  const value = parseUngroupedDecimal(text);
+  if (value === null || !Number.isInteger(value)) {
     throwColumnFault(key, 'is not a whole number without digit grouping', record[key]);
   }
   if (Math.abs(value) > MAX_INT32) throwColumnFault(key, `is beyond ±${MAX_INT32}`, record[key]);

@@ -89,7 +89,6 @@ export function planTrialPublication(input: TrialPublicationInput): TrialPublica
   const protocolId = deriveProtocolId(trialId);
   const traits = request.traits.map((trait, index): Trait => ({
     ...trait,
-    unit: trait.unit || undefined,
     protocolId,
     order: trait.order ?? index + 1,
     archived: false,
