@@ -69,14 +69,6 @@ export function parseBody<Output>(
   return parseInput(schema, readJson(body));
 }
 
-export function parseCursor(field: string, cursor: string | undefined): number {
-  if (/^\d*$/.test(cursor ?? '')) return Number(cursor ?? 0);
-  throw new ContractError(
-    'invalid_input',
-    `${field}: Invalid cursor (value: ${quoteValue(cursor)})`,
-  );
-}
-
 export function throwNotFound(field: string, objectName: string, value: string): never {
   throw new ContractError(
     'not_found',

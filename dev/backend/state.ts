@@ -39,8 +39,6 @@ export interface StoredTrial extends TrialDetail {
   sequence: number;
   /** In commit order. A cursor is an index into this list. */
   entryChanges: EntryChange[];
-  /** In the order of their first revisions. A cursor is an index into this list. */
-  entries: StoredEntry[];
   /** By `z/x/y`. */
   tiles: Map<string, StoredTile>;
 }

@@ -6,6 +6,7 @@ import {
   entrySyncQuerySchema,
   getRevisionKey,
   MAX_ENTRY_BODY_BYTES,
+  parseCursor,
   parseInput,
   revisionSchema,
   sampleStatusRequestSchema,
@@ -22,7 +23,6 @@ import {
   authenticateDevice,
   getTrial,
   parseBody,
-  parseCursor,
   throwNotFound,
   type Route,
   type RouteContext,
@@ -52,15 +52,12 @@ function storeRevision(organisation: StoredOrganisation, revision: Revision): Re
     );
   }
 
-  const trial = getTrial(organisation, revision.trialId);
-  trial.entryChanges.push({ revision });
+  getTrial(organisation, revision.trialId).entryChanges.push({ revision });
   if (entry) {
     entry.revisions.push(revision);
     if (compareRevisions(revision, entry.current) > 0) entry.current = revision;
   } else {
-    const newEntry = { revisions: [revision], current: revision };
-    organisation.entries.set(revision.id, newEntry);
-    trial.entries.push(newEntry);
+    organisation.entries.set(revision.id, { revisions: [revision], current: revision });
   }
   return identity;
 }
@@ -106,10 +103,15 @@ function applySampleStatus({ current, sampleStatus }: StoredEntry): Revision {
 }
 
 function getCurrentEntryPage(context: RouteContext, trialId: string): EntryPage {
-  const { entries } = getTrial(authenticateAdmin(context), trialId);
-  const { items, ...paging } = slicePage(entries, parseCursor('cursor', context.query.cursor));
+  const organisation = authenticateAdmin(context);
+  const { entryChanges } = getTrial(organisation, trialId);
+  const { items, ...paging } = slicePage(entryChanges, parseCursor('cursor', context.query.cursor));
   return {
-    entries: items.filter(({ current }) => !current.deleted).map(applySampleStatus),
+    entries: items.flatMap((change) => {
+      if (!('revision' in change) || change.revision.deleted) return [];
+      const entry = organisation.entries.get(change.revision.id)!;
+      return entry.current === change.revision ? applySampleStatus(entry) : [];
+    }),
     ...paging,
   };
 }

@@ -24,7 +24,12 @@ export const MEMBER_ROUTES: Route[] = [
     handle(context, id) {
       const { members } = authenticateAdmin(context);
       const changes = parseBody(updateMemberRequestSchema, context);
-      const member = { ...(members.get(id) ?? throwNotFound('id', 'member', id)), ...changes };
+      const stored = members.get(id) ?? throwNotFound('id', 'member', id);
+      const member = {
+        id,
+        displayName: changes.displayName ?? stored.displayName,
+        active: changes.active ?? stored.active,
+      };
       members.set(id, member);
       return member;
     },

@@ -2,6 +2,7 @@ import {
   formatTimestamp,
   idSchema,
   MAX_TRIAL_BODY_BYTES,
+  parseCursor,
   parseInput,
   publishTrialRequestSchema,
   trialSyncQuerySchema,
@@ -14,7 +15,6 @@ import {
   authenticateDevice,
   getTrial,
   parseBody,
-  parseCursor,
   type Route,
   type RouteContext,
 } from '../route.ts';
@@ -31,7 +31,6 @@ function publishTrial(context: RouteContext, pathId: string): PublishTrialRespon
   });
   organisation.trials.set(id, {
     entryChanges: [],
-    entries: [],
     tiles: new Map(),
     ...previous,
     trial: {

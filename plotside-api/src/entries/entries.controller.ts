@@ -2,6 +2,7 @@ import { Body, Controller, Get, Param, Patch, Query } from '@nestjs/common';
 import {
   entryPageQuerySchema,
   entryPageSchema,
+  parseCursor,
   revisionListSchema,
   sampleStatusRequestSchema,
   sampleStatusResponseSchema,
@@ -14,7 +15,6 @@ import {
 } from '@plotside/core';
 import { CurrentPrincipal, RequireApiKey } from '../auth/auth.decorators.ts';
 import type { Actor } from '../auth/principal.ts';
-import { parseCursor } from '../http/cursor.ts';
 import { DescribeRoute } from '../http/openapi.ts';
 import { EntriesService } from './entries.service.ts';
 

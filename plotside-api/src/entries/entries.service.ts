@@ -40,7 +40,6 @@ export class EntriesService {
     const maxSequence = Math.min(entrySequence, afterSequence + MAX_PAGE_ROW_COUNT);
     const page = await this.readPage(
       key,
-      'sequence',
       between(revisions.sequence, afterSequence + 1, maxSequence),
     );
     const endSequence = (page.hasMore && page.lastSequence) || maxSequence;
@@ -55,7 +54,7 @@ export class EntriesService {
     };
   }
 
-  /** Current, undeleted revisions in order of first arrival, with the office's sample status. */
+  /** Current, undeleted revisions in commit order, with the office's sample status. */
   async listCurrentEntries(key: TrialKey, afterSequence: number): Promise<EntryPage> {
     await getTrialRow(this.database.orm, key);
     const {
@@ -64,8 +63,7 @@ export class EntriesService {
       hasMore,
     } = await this.readPage(
       key,
-      'firstSequence',
-      and(IS_CURRENT_AND_UNDELETED, gt(revisions.firstSequence, afterSequence)),
+      and(IS_CURRENT_AND_UNDELETED, gt(revisions.sequence, afterSequence)),
     );
     const samples = new Map(entries.flatMap(({ id, sample }) => (sample ? [[id, sample]] : [])));
     const statuses = await this.listSampleStatuses(
@@ -121,13 +119,8 @@ export class EntriesService {
       .orderBy(sampleStatuses.sequence);
   }
 
-  private async readPage(
-    key: TrialKey,
-    sortKey: 'sequence' | 'firstSequence',
-    condition: SQL | undefined,
-  ): Promise<RevisionPage> {
-    const sequence = revisions[sortKey];
-    const { contentBytes, content } = revisions;
+  private async readPage(key: TrialKey, condition: SQL | undefined): Promise<RevisionPage> {
+    const { sequence, contentBytes, content } = revisions;
     const precedingBytes = sql`sum(${contentBytes}) over (order by ${sequence}) - ${contentBytes}`;
     const rows = await this.database.orm
       .select({

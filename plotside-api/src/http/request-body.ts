@@ -3,9 +3,16 @@ import type { FastifyRequest } from 'fastify';
 import { Authenticator, createCredentialError } from '../auth/authenticator.ts';
 import { parseJsonBytes } from './json.ts';
 
+const PARSER_CONTENT_TYPES = {
+  json: 'application/json',
+  form: 'application/x-www-form-urlencoded',
+  stream: 'application/octet-stream',
+} as const;
+
 declare module 'fastify' {
   interface FastifyContextConfig {
     maxBodyBytes?: number;
+    bodyFormat?: keyof typeof PARSER_CONTENT_TYPES;
   }
 }
 
@@ -14,19 +21,34 @@ export function AllowLargeBody(maxBodyBytes: number): MethodDecorator {
   return RouteConfig({ maxBodyBytes });
 }
 
+/** Leaves a route's body unread, for `receiveUpload`. */
+export function StreamBody(): MethodDecorator {
+  return RouteConfig({ bodyFormat: 'stream' });
+}
+
 export function registerBodyParsers(application: NestFastifyApplication): void {
   const server = application.getHttpAdapter().getInstance();
   const authenticator = application.get(Authenticator);
   server.removeAllContentTypeParsers();
-  application.useBodyParser('application/x-www-form-urlencoded');
+  application.useBodyParser(PARSER_CONTENT_TYPES.form);
   server.addContentTypeParser(
-    'application/json',
+    PARSER_CONTENT_TYPES.json,
     { parseAs: 'buffer' },
     async (_request: FastifyRequest, body: Buffer) =>
       body.length === 0 ? undefined : parseJsonBytes(body, 'body'),
   );
-  // Any other body stays unread, for `receiveUpload` to stream.
-  server.addContentTypeParser('*', (_request, _payload, done) => done(null));
+  server.addContentTypeParser(PARSER_CONTENT_TYPES.stream, (_request, _payload, done) =>
+    done(null),
+  );
+
+  // The route selects the parser, because by default curl labels any body a form, and fetch text.
+  server.addHook('onRequest', (request, _reply, done) => {
+    const contentType = PARSER_CONTENT_TYPES[request.routeOptions.config.bodyFormat ?? 'json'];
+    if (request.method !== 'GET' && request.headers['content-type'] !== contentType) {
+      request.headers = { 'content-type': contentType };
+    }
+    done();
+  });
 
   server.addHook('onRoute', (route) => {
     if (!route.config?.maxBodyBytes) return;

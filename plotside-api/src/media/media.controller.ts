@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import { CurrentPrincipal, RequireApiKey, RequireDeviceToken } from '../auth/auth.decorators.ts';
 import type { Actor, DevicePrincipal } from '../auth/principal.ts';
 import { DescribeBinaryBody, DescribeBinaryRoute, DescribeRoute } from '../http/openapi.ts';
+import { StreamBody } from '../http/request-body.ts';
 import { JPEG_FORMAT, MediaService } from './media.service.ts';
 
 @Controller()
@@ -13,6 +14,7 @@ export class MediaController {
   @Put('media/:id')
   @RequireDeviceToken()
   @DescribeRoute('Upload a photo', mediaResponseSchema)
+  @StreamBody()
   @DescribeBinaryBody(JPEG_FORMAT.contentType)
   storeMedia(
     @CurrentPrincipal() { orgId }: DevicePrincipal,

@@ -2,6 +2,7 @@ import { Controller, Get, Query } from '@nestjs/common';
 import {
   entrySyncPageSchema,
   entrySyncQuerySchema,
+  parseCursor,
   trialSyncPageSchema,
   trialSyncQuerySchema,
   type EntrySyncPage,
@@ -14,7 +15,6 @@ import type { DevicePrincipal } from '../auth/principal.ts';
 import { Database } from '../database/database.ts';
 import { DevicesService } from '../devices/devices.service.ts';
 import { EntriesService } from '../entries/entries.service.ts';
-import { parseCursor } from '../http/cursor.ts';
 import { DescribeRoute } from '../http/openapi.ts';
 import { MembersService } from '../members/members.service.ts';
 import { TrialsService } from '../trials/trials.service.ts';

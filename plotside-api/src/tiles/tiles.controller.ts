@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { CurrentPrincipal, RequireApiKey, RequireDeviceToken } from '../auth/auth.decorators.ts';
 import type { Actor, DevicePrincipal } from '../auth/principal.ts';
 import { DescribeBinaryBody, DescribeBinaryRoute, DescribeRoute } from '../http/openapi.ts';
+import { StreamBody } from '../http/request-body.ts';
 import { MBTILES_FORMAT, TilesService } from './tiles.service.ts';
 
 const tileIndexSchema = z.coerce.number().pipe(z.int().nonnegative());
@@ -17,6 +18,7 @@ export class TilesController {
   @Put('admin/trials/:id/basemap')
   @RequireApiKey()
   @DescribeRoute("Replace a trial's base map with a raster MBTiles file", basemapSchema)
+  @StreamBody()
   @DescribeBinaryBody(MBTILES_FORMAT.contentType)
   storeBasemap(
     @CurrentPrincipal() { orgId }: Actor,

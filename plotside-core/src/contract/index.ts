@@ -1,4 +1,5 @@
 export * from './admin.ts';
+export * from './cursor.ts';
 export * from './devices.ts';
 export * from './entries.ts';
 export * from './errors.ts';

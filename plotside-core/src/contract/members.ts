@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema } from './primitives.ts';
+import { createOptionalSchema, idSchema, nameSchema } from './primitives.ts';
 
 export const memberSchema = z.object({
   id: idSchema,
@@ -11,10 +11,16 @@ export type Member = z.output<typeof memberSchema>;
 /** Body of `POST /admin/members`. */
 export const createMemberRequestSchema = z.object({
   displayName: nameSchema,
-  active: z.boolean().default(true),
+  active: z
+    .boolean()
+    .nullish()
+    .transform((active) => active ?? true),
 });
 export type CreateMemberRequest = z.output<typeof createMemberRequestSchema>;
 
 /** Body of `PATCH /admin/members/{id}`. */
-export const updateMemberRequestSchema = memberSchema.omit({ id: true }).partial();
+export const updateMemberRequestSchema = z.object({
+  displayName: createOptionalSchema(nameSchema),
+  active: createOptionalSchema(z.boolean()),
+});
 export type UpdateMemberRequest = z.output<typeof updateMemberRequestSchema>;

@@ -5,6 +5,8 @@ import { MAX_ID_LENGTH, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from './limits.ts';
 const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
 /** Of the accepted formats, only `YYYY-MM-DDTHH:mm:ss.sssZ` has this length. */
 const NORMALISED_TIMESTAMP_LENGTH = 24;
+/** `+0200`, as `%z` writes an offset in C, Python and R. */
+const COMPACT_OFFSET_PATTERN = /([+-]\d\d)(\d\d)$/;
 const MIN_TIMESTAMP_MS = Date.UTC(1900, 0, 1);
 const MAX_TIMESTAMP_MS = Date.UTC(9999, 0, 1);
 
@@ -52,11 +54,23 @@ export const cursorSchema = createStringSchema(MAX_NAME_LENGTH);
 export const calendarDateSchema = z.iso.date();
 
 /** Normalised to UTC with milliseconds, so parsed timestamps compare correctly as strings. */
-export const timestampSchema = z.iso.datetime({ offset: true }).transform((text, context) => {
-  const timeMs = Date.parse(text);
-  if (timeMs >= MIN_TIMESTAMP_MS && timeMs < MAX_TIMESTAMP_MS) {
-    return text.length === NORMALISED_TIMESTAMP_LENGTH ? text : formatTimestamp(timeMs);
-  }
-  context.addIssue({ code: 'custom', message: 'Invalid time: expected a year from 1900 to 9998' });
-  return z.NEVER;
-});
+export const timestampSchema = z
+  .string()
+  .overwrite((text) => text.replace(COMPACT_OFFSET_PATTERN, '$1:$2'))
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'Expected a time with its UTC offset, such as 2027-06-01T09:30:00Z',
+    }),
+  )
+  .transform((text, context) => {
+    const timeMs = Date.parse(text);
+    if (timeMs >= MIN_TIMESTAMP_MS && timeMs < MAX_TIMESTAMP_MS) {
+      return text.length === NORMALISED_TIMESTAMP_LENGTH ? text : formatTimestamp(timeMs);
+    }
+    context.addIssue({
+      code: 'custom',
+      message: 'Invalid time: expected a year from 1900 to 9998',
+    });
+    return z.NEVER;
+  });

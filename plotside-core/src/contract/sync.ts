@@ -9,7 +9,12 @@ const pageFields = { cursor: z.string(), hasMore: z.boolean() };
 /** Query of `GET /sync/trials`. */
 export const trialSyncQuerySchema = z.object({
   since: cursorSchema.optional(),
-  unsentEntryCount: z.coerce.number().pipe(z.int32().nonnegative()).optional(),
+  unsentEntryCount: z
+    .preprocess(
+      (count) => (count === '' ? undefined : count),
+      z.coerce.number().pipe(z.int32().nonnegative()).optional(),
+    )
+    .optional(),
 });
 export type TrialSyncQuery = z.output<typeof trialSyncQuerySchema>;
 

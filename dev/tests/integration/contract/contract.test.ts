@@ -6,6 +6,7 @@ import { createStandInBackend } from '../../../backend/stand-in-backend.ts';
 import { createOrganisation, runCli } from '../../../support/api-process.ts';
 import { startTemporaryApi } from '../../../support/api-temporary.ts';
 import { defineAccessTests } from './access.suite.ts';
+import { defineClientTests } from './clients.suite.ts';
 import { defineEnrolmentTests } from './enrolment.suite.ts';
 import { defineEntryTests } from './entries.suite.ts';
 import { defineEntrySyncTests } from './entry-sync.suite.ts';
@@ -60,4 +61,5 @@ describe.each([
   describe('media and tiles', () => defineFileTests(context));
   describe('invalid input', () => defineInvalidInputTests(context));
   describe('trials and members', () => defineTrialTests(context));
+  describe('other HTTP clients', () => defineClientTests(context));
 });

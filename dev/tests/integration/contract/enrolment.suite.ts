@@ -223,6 +223,7 @@ export function defineEnrolmentTests({ backend, organisation, otherOrganisation 
     const { deviceId, send } = await organisation.enrolPhone();
     await send('GET /sync/trials?unsentEntryCount=7');
     await send('GET /sync/trials');
+    expect((await send('GET /sync/trials?since=&unsentEntryCount=')).status).toBe(200);
     expect(await findListedDevice(deviceId)).toMatchObject({
       unsentEntryCount: 7,
       lastContactAt: expect.any(String),

@@ -63,6 +63,18 @@ export function defineEntrySyncTests({ backend, organisation }) {
     expect(downloadedIds.toSorted()).toEqual(uploadedIds.toSorted());
   });
 
+  test('the office’s cursor does not skip an edit to an entry that it has passed', async () => {
+    const [original, other] = [trial.createRevision(), trial.createRevision()];
+    const route = `GET /admin/trials/${trial.id}/entries?cursor=`;
+    await organisation.phone.uploadRevisions([original, other]);
+    const { cursor } = (await organisation.sendAsAdmin(route)).body;
+    const edit = createEdit(original, { value: 50 });
+    await organisation.phone.uploadRevisions([edit]);
+
+    expect((await organisation.sendAsAdmin(route + cursor)).body.entries).toEqual([edit]);
+    expect(await organisation.admin.listEntries(trial.id)).toEqual([other, edit]);
+  });
+
   test('a status that the office sets reaches a phone that is up to date', async () => {
     const revision = trial.createRevision({ kind: 'sample', sample: SAMPLE });
     await organisation.phone.uploadRevisions([revision]);

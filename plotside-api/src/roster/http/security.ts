@@ -31,6 +31,7 @@ function getCsrfToken({ body, headers }: FastifyRequest): string | undefined {
 export async function registerRosterSecurity(server: FastifyInstance): Promise<void> {
   server.addHook('onRoute', (route) => {
     if (!route.url.startsWith(ROSTER_PATH)) return;
+    route.config = { ...route.config, bodyFormat: 'form' };
     route.helmet = HELMET_OPTIONS;
     route.errorHandler = (error, _request, reply) => sendErrorPage(reply, error);
     if (route.method === 'POST') route.preHandler = server.csrfProtection;

@@ -22,6 +22,8 @@ describe('revisionSchema', () => {
   it.each([
     { revisedAt: '2027-06-01T10:00:00Z' },
     { recordedAt: '2027-06-01T12:00:00+02:00' },
+    { recordedAt: '2027-06-01T05:00:00-0500' },
+    { recordedAt: '2027-06-01T10:00:00.000400+00:00' },
     { text: null, position: null, sample: null, revisedAt: null },
     { id: createRevisionInput().id.toUpperCase(), syncState: 'queued' },
   ])('parses a replay with %j to the same revision', (fields) => {

@@ -1,4 +1,4 @@
-import { ContractError, quoteValue } from '@plotside/core';
+import { ContractError, quoteValue } from './errors.ts';
 
 /** Returns the sequence number in `cursor`; 0, the beginning, if it is absent or empty. */
 export function parseCursor(field: string, cursor = ''): number {
