@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useAdapters } from './useAdapters';
 
-/** Whether `text` is its initial value, or has not changed for `delayMs`. */
-export function useIsSettled(text: string, delayMs: number): boolean {
+/** Whether `value` is the initial one, or has not changed for `delayMs`. */
+export function useIsSettled(value: string | boolean, delayMs: number): boolean {
   const { clock } = useAdapters();
-  const [settledText, setSettledText] = useState(text);
-  useEffect(() => clock.startTimer(() => setSettledText(text), delayMs), [clock, delayMs, text]);
-  return settledText === text;
+  const [settledValue, setSettledValue] = useState(value);
+  useEffect(() => clock.startTimer(() => setSettledValue(value), delayMs), [clock, delayMs, value]);
+  return settledValue === value;
 }

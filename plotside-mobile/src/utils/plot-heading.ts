@@ -1,10 +1,14 @@
 import type { FontSize } from '../constants/typography';
 
-const MAX_DISPLAY_LENGTH = 14;
-const MAX_TITLE_LENGTH = 36;
+/** The longest title that each size shows in full on a 360 dp screen. */
+const TITLE_SIZES = [
+  { maxLength: 14, size: 'display' },
+  { maxLength: 36, size: 'title' },
+  { maxLength: 56, size: 'headline' },
+] as const;
 
 /** A header title that names plots, as large as its length allows. */
 export function createPlotHeading(title: string): { title: string; titleSize: FontSize } {
-  if (title.length <= MAX_DISPLAY_LENGTH) return { title, titleSize: 'display' };
-  return { title, titleSize: title.length <= MAX_TITLE_LENGTH ? 'title' : 'headline' };
+  const titleSize = TITLE_SIZES.find(({ maxLength }) => title.length <= maxLength)?.size;
+  return { title, titleSize: titleSize ?? 'footnote' };
 }

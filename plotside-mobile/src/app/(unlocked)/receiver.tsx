@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ReceiverScreen } from '../../components/position/ReceiverScreen';
+import { useRouteParams } from '../../hooks/useRouteParams';
 
 export default function ReceiverRoute(): ReactElement {
-  const { trialId } = useLocalSearchParams<{ trialId?: string }>();
+  const { trialId } = useRouteParams<{ trialId?: string }>();
   return <ReceiverScreen trialId={trialId} />;
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { captureStrings } from '../../constants/strings/capture';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useEntryForm } from '../../hooks/useEntryForm';
+import { useIsSettled } from '../../hooks/useIsSettled';
 import { useOrganisation } from '../../hooks/useServices';
 import type { CaptureSession } from '../../services/capture/capture-session';
 import { sampleFormSchema } from '../../services/capture/form-schemas';
@@ -19,6 +20,7 @@ import { KeyboardScannerInput } from './KeyboardScannerInput';
 import { SaveButton } from './SaveButton';
 import { ScannableField } from './ScannableField';
 
+const FOCUS_TRANSFER_MS = 250;
 const TYPE_OPTIONS = captureStrings.sampleTypeSuggestions.map((label) => ({ label, value: label }));
 
 export function SampleForm({ session }: { session: CaptureSession<'sample'> }): ReactElement {
@@ -32,6 +34,8 @@ export function SampleForm({ session }: { session: CaptureSession<'sample'> }): 
     samples.getDuplicateQuery(code.field.value.trim(), session.entryId),
   );
   const [isFieldFocused, setIsFieldFocused] = useState(false);
+  // A tap on the next field blurs one before it focuses the other.
+  const isFocusSettled = useIsSettled(isFieldFocused, FOCUS_TRANSFER_MS);
   const focusHandlers = {
     onFocus: () => setIsFieldFocused(true),
     onBlur: () => setIsFieldFocused(false),
@@ -56,7 +60,7 @@ export function SampleForm({ session }: { session: CaptureSession<'sample'> }): 
         <>
           <SaveButton entryForm={entryForm} />
           <KeyboardScannerInput
-            isEnabled={!isFieldFocused && !entryForm.discardPrompt}
+            isEnabled={isFocusSettled && !isFieldFocused && !entryForm.discardPrompt}
             onScan={submitCode}
           />
         </>

@@ -1,5 +1,5 @@
 import { spacing } from '@plotside/core/tokens';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import {
   useCallback,
   useEffectEvent,
@@ -12,6 +12,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useMapFocusService } from '../../hooks/useMapFocus';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
+import { useRouteParams } from '../../hooks/useRouteParams';
 import { useTarget, useTargetService } from '../../hooks/useTarget';
 import { AccuracyChip } from '../position/AccuracyChip';
 import { LocationNotice } from '../position/LocationNotice';
@@ -36,7 +37,7 @@ interface TrialMapScreenProps
 
 /** Selects the plot that the route's `plotId` parameter names. */
 function useLinkedPlot(): void {
-  const { plotId } = useLocalSearchParams<{ plotId?: string }>();
+  const { plotId } = useRouteParams<{ plotId?: string }>();
   const { getPlot } = useOpenTrial();
   const { showPlot } = useMapFocusService();
   const showLinkedPlot = useEffectEvent((linkedPlotId: string) => {

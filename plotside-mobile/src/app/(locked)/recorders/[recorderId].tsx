@@ -1,13 +1,14 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { VerifyPinScreen } from '../../../components/recorders/VerifyPinScreen';
 import { recorderStrings } from '../../../constants/strings/recorders';
+import { useRouteParams } from '../../../hooks/useRouteParams';
 import { useOrganisation } from '../../../hooks/useServices';
 import { navigateBack } from '../../../utils/navigation';
 
 export default function UnlockRoute(): ReactElement {
-  const { recorderId } = useLocalSearchParams<{ recorderId: string }>();
+  const { recorderId } = useRouteParams<{ recorderId: string }>();
   const { recorders, session } = useOrganisation();
   const recorder = useStore(recorders.store, (state) =>
     state.recorders.find(({ id }) => id === recorderId),

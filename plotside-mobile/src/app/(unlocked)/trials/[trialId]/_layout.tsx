@@ -1,12 +1,12 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { TrialLayout } from '../../../../components/map/TrialLayout';
 import { ScreenStack } from '../../../../components/ui/ScreenStack';
+import { useRouteParams } from '../../../../hooks/useRouteParams';
 
 export const unstable_settings = { anchor: 'index' };
 
 export default function TrialRouteLayout(): ReactElement {
-  const { trialId } = useLocalSearchParams<{ trialId: string }>();
+  const { trialId } = useRouteParams<{ trialId: string }>();
   return (
     <TrialLayout trialId={trialId}>
       <ScreenStack />

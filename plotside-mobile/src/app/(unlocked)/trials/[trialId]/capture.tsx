@@ -1,10 +1,10 @@
 import { entryKindSchema } from '@plotside/core';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { CaptureScreen } from '../../../../components/capture/CaptureScreen';
+import { useRouteParams } from '../../../../hooks/useRouteParams';
 
 export default function CaptureRoute(): ReactElement {
-  const { kind, plotId, entryId } = useLocalSearchParams<{
+  const { kind, plotId, entryId } = useRouteParams<{
     kind?: string;
     plotId?: string;
     entryId?: string;

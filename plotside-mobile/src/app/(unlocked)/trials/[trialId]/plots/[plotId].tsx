@@ -1,8 +1,8 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { PlotDetailScreen } from '../../../../../components/plots/PlotDetailScreen';
+import { useRouteParams } from '../../../../../hooks/useRouteParams';
 
 export default function PlotDetailRoute(): ReactElement {
-  const { plotId } = useLocalSearchParams<{ plotId: string }>();
+  const { plotId } = useRouteParams<{ plotId: string }>();
   return <PlotDetailScreen key={plotId} plotId={plotId} />;
 }
