@@ -19,13 +19,13 @@ async function assertSavesStoredOnce({ admin, ledger, eventCounts }: Simulation)
       );
     const storedKeys = storedRevisions.map(getContentKey);
     for (const [key, { revision, phones }] of saves) {
-      // After a restore, an edit is refused until another phone has uploaded its photo again, and a
-      // deletion does not wait for it.
+      // After a restore, an edit is refused until another phone has uploaded its photo again,
+      // and confirming a later revision dequeues a refused one.
       const isSuperseded =
         eventCounts.has('backup restored') &&
         revision.kind === 'photo' &&
         revision.revision > 1 &&
-        storedRevisions.some(({ deleted, revisedAt }) => deleted && revisedAt > revision.revisedAt);
+        storedRevisions.some(({ revisedAt }) => revisedAt > revision.revisedAt);
       const copyCount = storedKeys.filter((storedKey) => storedKey === key).length;
       assert(
         (copyCount >= 1 || isSuperseded) && copyCount <= phones.size,

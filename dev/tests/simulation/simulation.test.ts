@@ -17,6 +17,7 @@ const seeds = Array.from({ length: runCount }, (_item, index) => firstSeed + ind
 const isApiSeed = (seed) => seed % API_SEED_INTERVAL === 0;
 
 let apiProcess;
+let passedRunCount = 0;
 let confirmedSaveCount = 0;
 
 beforeAll(async () => {
@@ -25,9 +26,10 @@ beforeAll(async () => {
 
 afterAll(async () => {
   await apiProcess?.dispose();
-  console.log(`Checked ${confirmedSaveCount} confirmed saves in ${runCount} runs.`);
+  console.log(`Checked ${confirmedSaveCount} confirmed saves in ${passedRunCount} runs.`);
   // Faults that prevented all recording would pass every check.
-  if (runCount >= DEFAULT_RUN_COUNT) expect(confirmedSaveCount / runCount).toBeGreaterThan(20);
+  if (passedRunCount >= DEFAULT_RUN_COUNT)
+    expect(confirmedSaveCount / passedRunCount).toBeGreaterThan(20);
 });
 
 test.for(seeds)('seed %i loses nothing', async (seed) => {
@@ -35,4 +37,5 @@ test.for(seeds)('seed %i loses nothing', async (seed) => {
     ? { url: apiProcess.url, ...(await createOrganisation(apiProcess.database.url)) }
     : undefined;
   confirmedSaveCount += (await runSimulation(seed, api)).confirmedSaveCount;
+  passedRunCount += 1;
 });
