@@ -5,6 +5,7 @@ const UNTRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@maplibre',
   '@shopify/flash-list',
   '@turf',
   'flatbush',

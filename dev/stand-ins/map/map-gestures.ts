@@ -41,6 +41,8 @@ export function listenForGestures(
   }
 
   map.getCanvas().addEventListener('pointerdown', handlePointerDown, { signal });
+  // On a phone, touching the map leaves the focus with the keyboard scanner's input.
+  map.on('mousedown', ({ originalEvent }) => originalEvent.preventDefault());
   addEventListener('pointerup', handlePointerUp, { signal });
   addEventListener('pointercancel', handlePointerUp, { signal });
   signal.addEventListener('abort', () => clearTimeout(longPressTimer));

@@ -77,6 +77,7 @@ test('a plot is found by its label, by the camera and by a keyboard scanner', as
   await map.expectTarget('603');
   await expect.poll(() => map.countPlotsAcross('603')).toBeCloseTo(6, 1);
 
+  await map.tapPlot('604');
   await capture.sendScannerKeys('000207');
   await map.expectTarget('207');
 

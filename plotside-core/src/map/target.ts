@@ -9,23 +9,20 @@ export interface Target {
 }
 
 export interface TargetCandidates {
-  /** Held from the opening of capture, or the first key press, until the save. */
+  /** Held by Entry capture, or by a walking order, which releases it for a tap or a gathered set. */
   frozenTarget: Target | null;
   gatheredPlots: readonly Plot[];
   /** Chosen by a tap, a search or a scan. */
   tappedPlot: Plot | null;
-  /** The current plot of the walking order. */
-  orderPlot: Plot | null;
   proposedPlot: Plot | null;
 }
 
-/** Precedence: frozen target, gathered set, tapped plot, walking order, proposal. */
+/** Precedence: frozen target, gathered set, tapped plot, proposal. */
 export function resolveTarget(candidates: TargetCandidates): Target | null {
-  const { frozenTarget, gatheredPlots, tappedPlot, orderPlot, proposedPlot } = candidates;
+  const { frozenTarget, gatheredPlots, tappedPlot, proposedPlot } = candidates;
   if (frozenTarget) return frozenTarget;
   if (gatheredPlots.length > 0) return { source: 'gathered', plots: gatheredPlots };
   if (tappedPlot) return { source: 'tapped', plots: [tappedPlot] };
-  if (orderPlot) return { source: 'order', plots: [orderPlot] };
   return proposedPlot && { source: 'proposal', plots: [proposedPlot] };
 }
 

@@ -17,17 +17,15 @@ beforeEach(() => {
 });
 
 describe('the target', () => {
-  it('prefers a gathered set, then a tapped plot, then the walking order, then the proposal', () => {
+  it('prefers a gathered set, then a tapped plot, then the proposal', () => {
     service.setProposedPlot(plots[0]);
     expect(describeTarget()).toBe('proposal 101');
-    service.setOrderPlot(plots[1]);
-    expect(describeTarget()).toBe('order 102');
     service.tapPlot(plots[2]);
     expect(describeTarget()).toBe('tapped 103');
     service.gatherPlots([plots[3]]);
     expect(describeTarget()).toBe('gathered 103,104');
     service.clearSelection();
-    expect(describeTarget()).toBe('order 102');
+    expect(describeTarget()).toBe('proposal 101');
   });
 
   it('stays on 101 while frozen, though the recorder walks into 102', () => {

@@ -41,7 +41,7 @@ export function TraitBar(): ReactElement {
 
   if (!trait) {
     return (
-      <SurfaceCard className="flex-1 justify-center px-card">
+      <SurfaceCard className="min-h-touch flex-1 justify-center px-card">
         <AppText tone="secondary">{mapStrings.noTraits}</AppText>
       </SurfaceCard>
     );

@@ -49,10 +49,15 @@ function useLinkedPlot(): void {
   }, [plotId]);
 }
 
-/** Above a panel the map is small, so the chip shows only while the position chooses the plot. */
-function PanelAccuracyChip(): ReactElement | null {
+/** Above a panel the map is small, so this shows only while the position chooses the plot. */
+function PanelPositionStatus(): ReactElement | null {
   const isPositionUsed = useTarget(({ target }) => !target || target.source === 'proposal');
-  return isPositionUsed ? <AccuracyChip /> : null;
+  return isPositionUsed ? (
+    <>
+      <AccuracyChip />
+      <PositionCheckOffer />
+    </>
+  ) : null;
 }
 
 export function TrialMapScreen({
@@ -93,7 +98,7 @@ export function TrialMapScreen({
         </View>
         <View pointerEvents="box-none" className="flex-1 gap-2 px-3 py-2">
           {hasPanel ? (
-            !focus && <PanelAccuracyChip />
+            !focus && <PanelPositionStatus />
           ) : (
             <>
               <View pointerEvents="box-none" className="flex-row items-center gap-2">

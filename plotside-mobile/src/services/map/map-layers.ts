@@ -148,11 +148,10 @@ export const MARKER_LAYERS: MapLayer[] = [
 export const POSITION_LAYERS: MapLayer[] = [
   createFillLayer(selectPart('position', 'accuracy'), {
     'fill-color': colors.brand.fill,
-    'fill-opacity': 0.12,
+    'fill-opacity': 0.16,
   }),
-  createLineLayer(selectPart('position', 'accuracy', '-edge'), {
+  ...createCasedLineLayers(selectPart('position', 'accuracy', '-edge'), {
     'line-color': colors.brand.fill,
-    'line-opacity': 0.6,
     'line-width': 1,
   }),
   createDotLayer(selectPart('position', 'fresh'), colors.brand.fill, 7),

@@ -25,7 +25,6 @@ export interface TargetService {
   gatherPlots(plots: readonly Plot[]): void;
   /** Clears the gathered set and the tapped plot. */
   clearSelection(): void;
-  setOrderPlot(plot: Plot | null): void;
   setProposedPlot(plot: Plot | null): void;
   /** Holds `target` whatever else changes, until `completeSave`. Null releases it. */
   setFrozenTarget(target: Target | null): void;
@@ -41,7 +40,6 @@ export function createTargetService(): TargetService {
   const store = createStore<TargetState>(() => ({
     ...NO_SELECTION,
     frozenTarget: null,
-    orderPlot: null,
     proposedPlot: null,
     target: null,
     savedPlots: [],
@@ -70,7 +68,6 @@ export function createTargetService(): TargetService {
     },
     selectPlot: (plot) => updateState({ ...NO_SELECTION, tappedPlot: plot }),
     clearSelection: () => updateState(NO_SELECTION),
-    setOrderPlot: (orderPlot) => updateState({ orderPlot }),
     setProposedPlot: (proposedPlot) => updateState({ proposedPlot }),
     setFrozenTarget: (frozenTarget) => updateState({ frozenTarget }),
     completeSave: (savedPlots) => updateState({ ...NO_SELECTION, frozenTarget: null, savedPlots }),
