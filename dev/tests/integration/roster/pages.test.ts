@@ -132,7 +132,7 @@ test('progress counts each plot once, without deletions, notes and archived plot
   expectPage(listPage, 200, '3 of 5 plots');
   const path = `/trials/${listLinkedIds(listPage, 'trials')[0]}`;
   const trialPage = await roster.getPage(path);
-  expectPage(trialPage, 200, '3 measurements, 1 note');
+  expectPage(trialPage, 200, '>3 measurements<', '>1 note<');
   expect(trialPage.text.match(/\d(?= of 5 plots)/g)).toEqual(['3', '2', '1', '0', '0']);
   const picture = await roster.getPage(`${path}/layout.svg?traitId=height`);
   const plotCounts = Array.from(
