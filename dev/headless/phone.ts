@@ -41,6 +41,8 @@ export interface HeadlessPhone {
   interceptor: Interceptor | null;
   requests: (HeadlessRequest & { sentAtMs: number })[];
   crashReports: { deviceId: string | undefined; error: Error }[];
+  /** The stand-ins, for a caller that starts the app itself. */
+  readonly adapters: ServiceAdapters;
   readonly process: AppProcess;
   readonly services: AppServices;
   /** Throws while no organisation is open. */
@@ -78,6 +80,9 @@ export function createHeadlessPhone({
     interceptor: null,
     requests: [],
     crashReports: [],
+    get adapters() {
+      return adapters;
+    },
     get process() {
       return appProcess!;
     },
