@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { ContractError, groupItems } from '@plotside/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { sampleStatuses } from '../database/schema/index.ts';
 import type { BrapiQuery } from './brapi-query.ts';
@@ -139,10 +139,8 @@ export class BrapiService {
     query: BrapiQuery,
     readResult: (scope: StudyScope) => Promise<Result>,
   ): Promise<Result> {
-    return this.database.readSnapshot(async (snapshot) => {
-      // The planner overestimates the per-row subqueries, and compiling them takes longer than they run.
-      await snapshot.execute(sql`set local jit = off`);
-      return readResult(await readStudyScope(snapshot, orgId, query));
-    });
+    return this.database.readSnapshot(async (snapshot) =>
+      readResult(await readStudyScope(snapshot, orgId, query)),
+    );
   }
 }

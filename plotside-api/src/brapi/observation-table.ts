@@ -1,8 +1,9 @@
+import { groupItems } from '@plotside/core';
 import { stringify } from 'csv-stringify/sync';
 import type { BrapiQuery } from './brapi-query.ts';
 import { createListResponse, type BrapiResponse, type Page } from './brapi-response.ts';
 import type { PlotRecord } from './entry-queries.ts';
-import { getObservationDbId } from './resources/entries.ts';
+import { getObservationDbId, getVariableName } from './resources/entries.ts';
 import { getVariableDbId } from './resources/identifiers.ts';
 import { findSeasonYear } from './resources/studies.ts';
 import { DESIGN_LEVELS, getLevelCode } from './resources/units.ts';
@@ -18,6 +19,10 @@ export interface ObservationTable extends Page<PlotRecord> {
 type Columns<Value> = Record<string, (record: PlotRecord) => Value>;
 
 export const TABLE_DELIMITERS: Record<string, string> = { 'text/csv': ',', 'text/tsv': '\t' };
+
+const FORMULA_START_PATTERN = /^\s*[=+\-@]/;
+/** Values such as `-3.5`, `+N` and `+/-` run nothing, and `escape_formulas` would corrupt them. */
+const SIGNED_TERM_PATTERN = /^[+\-/]+[\p{L}\d .%]*(e[+-]\d+)?$/u;
 
 /** The specification allows only certain names in `headerRow`. */
 const STANDARD_COLUMNS: Columns<string> = {
@@ -40,6 +45,7 @@ const STANDARD_COLUMNS: Columns<string> = {
 
 const ADDITIONAL_COLUMNS: Columns<string | boolean | null> = {
   observationDbId: getObservationDbId,
+  observationVariableName: getVariableName,
   treatment: ({ plot }) => plot.treatment,
   collector: ({ entry }) => entry.recorderName,
   missingReason: ({ entry }) => entry.missingReason ?? null,
@@ -66,7 +72,7 @@ export function createTableResponse(table: ObservationTable): BrapiResponse {
     headerRow: Object.keys(STANDARD_COLUMNS),
     observationVariables: table.variables.map(({ trial, trait }) => ({
       observationVariableDbId: getVariableDbId(trial, trait.id),
-      observationVariableName: trait.name,
+      observationVariableName: trait.variableName,
     })),
     additionalInfo: Object.fromEntries(
       Object.entries(ADDITIONAL_COLUMNS).map(([name, getCell]) => [name, table.items.map(getCell)]),
@@ -74,12 +80,24 @@ export function createTableResponse(table: ObservationTable): BrapiResponse {
   });
 }
 
+/** Readers that key cells by their header would keep only one of two columns with the same name. */
+function listVariableHeaders(variables: Variable[]): string[] {
+  const variablesByName = groupItems(variables, ({ trait }) => trait.variableName);
+  return variables.map(({ trial, trait: { variableName } }) =>
+    variablesByName.get(variableName)!.length > 1 ? `${variableName} (${trial.id})` : variableName,
+  );
+}
+
+function escapeFormula(text: string): string {
+  return FORMULA_START_PATTERN.test(text) && !SIGNED_TERM_PATTERN.test(text) ? `'${text}` : text;
+}
+
 export function formatDelimitedTable(table: ObservationTable, contentType: string): string {
   const columns = { ...STANDARD_COLUMNS, ...ADDITIONAL_COLUMNS };
-  const header = [...Object.keys(columns), ...table.variables.map(({ trait }) => trait.name)];
+  const header = [...Object.keys(columns), ...listVariableHeaders(table.variables)];
   return stringify([header, ...createRows(table, columns)], {
     delimiter: TABLE_DELIMITERS[contentType],
     quoted_match: /\r/,
-    cast: { boolean: (value) => String(value) },
+    cast: { boolean: (value) => String(value), string: escapeFormula },
   });
 }

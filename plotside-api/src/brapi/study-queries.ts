@@ -1,3 +1,4 @@
+import { groupItems } from '@plotside/core';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/database.ts';
@@ -8,7 +9,10 @@ import { matchesFilter, type BrapiQuery } from './brapi-query.ts';
 import { getVariableDbId, splitDbId } from './resources/identifiers.ts';
 import { findSeasonYear, PLOT_LEVEL } from './resources/studies.ts';
 
-export type TraitRow = typeof traits.$inferSelect;
+export type TraitRow = typeof traits.$inferSelect & {
+  /** The trait's name, with its id if another trait of the study has that name. */
+  variableName: string;
+};
 
 export interface Study {
   trial: TrialRow;
@@ -81,7 +85,13 @@ export async function readStudyScope(
     .from(traits)
     .where(matchScopeRows(traits, scope))
     .orderBy(traits.order, traits.id);
-  for (const trait of traitRows) studies.get(trait.trialId)?.traits.set(trait.id, trait);
+  // A changed unit needs a new trait id and usually keeps the name, by which analysts select values.
+  const traitsByName = groupItems(traitRows, ({ protocolId, name }) => protocolId + name);
+  for (const trait of traitRows) {
+    const isNameShared = traitsByName.get(trait.protocolId + trait.name)!.length > 1;
+    const variableName = isNameShared ? `${trait.name} (${trait.id})` : trait.name;
+    studies.get(trait.trialId)?.traits.set(trait.id, { ...trait, variableName });
+  }
   if (query.observationVariableDbId !== undefined) {
     const [protocolId, traitId = ''] = splitDbId(query.observationVariableDbId, 2);
     for (const [id, study] of studies) {
@@ -102,7 +112,7 @@ export function listVariables({ studies }: StudyScope, query: BrapiQuery): Varia
     .filter(
       ({ trial, trait }) =>
         matchesFilter(query.observationVariableDbId, getVariableDbId(trial, trait.id)) &&
-        matchesFilter(query.observationVariableName, trait.name) &&
+        matchesFilter(query.observationVariableName, trait.variableName) &&
         matchesFilter(query.traitDbId, trait.id) &&
         matchesFilter(query.traitName, trait.name),
     );

@@ -15,6 +15,10 @@ export function getObservationDbId({ entry, plot }: PlotRecord): string {
   return joinDbId(entry.id, plot.id);
 }
 
+export function getVariableName({ study, entry }: PlotRecord): string | null {
+  return study.traits.get(entry.traitId ?? '')?.variableName ?? null;
+}
+
 export function toObservation(record: PlotRecord): Resource {
   const { study, entry, plot, plotCount } = record;
   const { traitId = '' } = entry;
@@ -25,7 +29,7 @@ export function toObservation(record: PlotRecord): Resource {
     observationUnitDbId: plot.id,
     observationUnitName: plot.label,
     observationVariableDbId: getVariableDbId(study.trial, traitId),
-    observationVariableName: study.traits.get(traitId)?.name,
+    observationVariableName: getVariableName(record),
     value: entry.value?.toString() ?? null,
     observationTimeStamp: entry.recordedAt,
     collector: entry.recorderName,

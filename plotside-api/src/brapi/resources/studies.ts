@@ -56,7 +56,7 @@ export function toVariable(trial: TrialRow, trait: TraitRow): Resource {
   const dataType = DATA_TYPES[trait.type];
   return {
     observationVariableDbId: dbId,
-    observationVariableName: trait.name,
+    observationVariableName: trait.variableName,
     commonCropName: trial.crop,
     status: trait.archived ? 'archived' : 'active',
     trait: { traitDbId: trait.id, traitName: trait.name, traitDescription: trait.description },
