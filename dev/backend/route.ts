@@ -1,4 +1,4 @@
-import { ContractError, parseInput, quoteValue } from '@plotside/core';
+import { ContractError, createNotFoundError, parseInput } from '@plotside/core';
 import type { BackendState, StoredDevice, StoredOrganisation, StoredTrial } from './state.ts';
 
 export interface BackendRequest {
@@ -70,10 +70,7 @@ export function parseBody<Output>(
 }
 
 export function throwNotFound(field: string, objectName: string, value: string): never {
-  throw new ContractError(
-    'not_found',
-    `${field}: No such ${objectName} (value: ${quoteValue(value)})`,
-  );
+  throw createNotFoundError(field, objectName, value);
 }
 
 export function throwInvalidCredential(credentialName: string): never {
@@ -103,10 +100,5 @@ export function authenticateDevice({ state, credential, nowMs }: RouteContext): 
 }
 
 export function getTrial({ trials }: StoredOrganisation, trialId: string): StoredTrial {
-  const trial = trials.get(trialId);
-  if (trial) return trial;
-  throw new ContractError(
-    'unknown_trial',
-    `trialId: No such trial (value: ${quoteValue(trialId)})`,
-  );
+  return trials.get(trialId) ?? throwNotFound('trialId', 'trial', trialId);
 }

@@ -7,6 +7,7 @@ import {
   ENROLMENT_LIFETIME_MS,
   enrolmentRequestSchema,
   formatTimestamp,
+  SAMPLE_PREFIX_LENGTH,
   type DeviceStatus,
   type DeviceSummary,
   type EnrolmentResponse,
@@ -22,7 +23,6 @@ import {
 } from '../route.ts';
 import type { StoredDevice } from '../state.ts';
 
-const SAMPLE_PREFIX_LENGTH = 4;
 const ACTOR_NAME = 'API key';
 
 function createUniqueCode(

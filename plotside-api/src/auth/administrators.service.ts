@@ -1,11 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { hash, verify } from '@node-rs/argon2';
-import { ContractError, createStringSchema, MAX_NAME_LENGTH, quoteValue } from '@plotside/core';
+import {
+  ContractError,
+  createNotFoundError,
+  createStringSchema,
+  MAX_NAME_LENGTH,
+  quoteValue,
+} from '@plotside/core';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { Database, type QueryExecutor } from '../database/database.ts';
 import { administrators, sessions } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { generateCode } from './secrets.ts';
 
 /** Every `email` parameter of `AdministratorsService` is an output of this schema. */

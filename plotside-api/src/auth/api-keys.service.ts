@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
+import { createNotFoundError } from '@plotside/core';
 import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { Database, type QueryExecutor } from '../database/database.ts';
 import { getSingleRow } from '../database/query-helpers.ts';
 import { apiKeys } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import type { ApiKeyPrincipal } from './principal.ts';
 import { generateSecret, hashSecret } from './secrets.ts';
 

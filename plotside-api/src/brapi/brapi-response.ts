@@ -1,5 +1,5 @@
+import { createNotFoundError } from '@plotside/core';
 import { z } from 'zod';
-import { createNotFoundError } from '../http/errors.ts';
 import { DEFAULT_PAGE_SIZE, type BrapiQuery } from './brapi-query.ts';
 
 /** A record in the shape that the BrAPI specification gives it. */

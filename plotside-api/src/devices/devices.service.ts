@@ -1,11 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import type { DeviceSummary } from '@plotside/core';
+import { createNotFoundError, type DeviceSummary } from '@plotside/core';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Actor } from '../auth/principal.ts';
 import { Database } from '../database/database.ts';
 import { devices } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { toDeviceSummary } from './device-summary.ts';
 
 type DeviceChanges = PgUpdateSetSource<typeof devices>;

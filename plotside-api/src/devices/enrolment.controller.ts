@@ -1,5 +1,6 @@
 import { Body, Controller, Get, HttpStatus, Param, Post, Req } from '@nestjs/common';
 import {
+  createNotFoundError,
   deviceStatusSchema,
   enrolmentRequestSchema,
   enrolmentResponseSchema,
@@ -11,7 +12,6 @@ import type { FastifyRequest } from 'fastify';
 import { AllowPublic, CurrentPrincipal, RequireEnrolment } from '../auth/auth.decorators.ts';
 import { Authenticator } from '../auth/authenticator.ts';
 import type { DevicePrincipal, EnrolmentPrincipal } from '../auth/principal.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { DescribeRoute } from '../http/openapi.ts';
 import { LimitEnrolmentRate } from '../rate-limit/rate-limit.decorators.ts';
 import { EnrolmentService } from './enrolment.service.ts';

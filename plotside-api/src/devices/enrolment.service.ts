@@ -1,9 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import {
   ContractError,
+  createNotFoundError,
   DEVICE_CODE_LENGTH,
   ENROLMENT_LIFETIME_MS,
   quoteValue,
+  SAMPLE_PREFIX_LENGTH,
   type DeviceStatus,
   type DeviceSummary,
   type EnrolmentRequest,
@@ -16,12 +18,9 @@ import { Database, type QueryExecutor } from '../database/database.ts';
 import { retryOnWriteConflict } from '../database/database-errors.ts';
 import { getDatabaseTime, getSingleRow } from '../database/query-helpers.ts';
 import { devices, organisations } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { toDeviceSummary, type DeviceRow } from './device-summary.ts';
 import { createRevocation } from './devices.service.ts';
 
-/** Prefixes are random because a counter would issue one again after a restore from backup. */
-const SAMPLE_PREFIX_LENGTH = 4;
 const IS_EXPIRED = sql<boolean>`${devices.state} = 'pending' and ${devices.expiresAt} <= now()`;
 
 function createExpiryError({ code, expiresAt }: DeviceRow): ContractError {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import {
   compareRevisions,
+  createNotFoundError,
   type EntryPage,
   type EntrySyncPage,
   type Revision,
@@ -10,7 +11,6 @@ import { and, between, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/query-helpers.ts';
 import { revisions, sampleStatuses, trials } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { getTrialRow, matchTrial, matchTrialRows, type TrialKey } from '../trials/trial-queries.ts';
 
 const MAX_PAGE_ROW_COUNT = 1_000;

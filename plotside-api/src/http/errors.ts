@@ -5,19 +5,9 @@ import {
   type ArgumentsHost,
   type ExceptionFilter,
 } from '@nestjs/common';
-import { ContractError, quoteValue } from '@plotside/core';
+import { ContractError, createNotFoundError } from '@plotside/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/database-errors.ts';
-
-/** The error for an object that does not exist or belongs to another organisation. */
-export function createNotFoundError(
-  field: string,
-  objectName: string,
-  value: string,
-): ContractError {
-  const code = objectName === 'trial' ? 'unknown_trial' : 'not_found';
-  return new ContractError(code, `${field}: No such ${objectName} (value: ${quoteValue(value)})`);
-}
 
 export function createPayloadTooLargeError(maxBytes: number): ContractError {
   return new ContractError(

@@ -43,8 +43,10 @@ export function registerBodyParsers(application: NestFastifyApplication): void {
 
   // The route selects the parser, because by default curl labels any body a form, and fetch text.
   server.addHook('onRequest', (request, _reply, done) => {
-    const contentType = PARSER_CONTENT_TYPES[request.routeOptions.config.bodyFormat ?? 'json'];
-    if (request.method !== 'GET' && request.headers['content-type'] !== contentType) {
+    if (request.method === 'GET') return done();
+    const bodyFormat = request.is404 ? 'stream' : request.routeOptions.config.bodyFormat;
+    const contentType = PARSER_CONTENT_TYPES[bodyFormat ?? 'json'];
+    if (request.headers['content-type'] !== contentType) {
       request.headers = { 'content-type': contentType };
     }
     done();

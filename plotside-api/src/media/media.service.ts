@@ -1,11 +1,16 @@
 import { open } from 'node:fs/promises';
 import type { IncomingMessage } from 'node:http';
 import { Injectable, StreamableFile } from '@nestjs/common';
-import { ContractError, MAX_MEDIA_BYTES, quoteValue, type MediaResponse } from '@plotside/core';
+import {
+  ContractError,
+  createNotFoundError,
+  MAX_MEDIA_BYTES,
+  quoteValue,
+  type MediaResponse,
+} from '@plotside/core';
 import { and, eq } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { media } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { FileStorage } from '../storage/file-storage.ts';
 import { receiveUpload, type UploadFormat } from '../storage/upload.ts';
 

@@ -1,10 +1,14 @@
 import { hash } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { CreateMemberRequest, Member, UpdateMemberRequest } from '@plotside/core';
+import {
+  createNotFoundError,
+  type CreateMemberRequest,
+  type Member,
+  type UpdateMemberRequest,
+} from '@plotside/core';
 import { and, eq, sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { members } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 
 const MEMBER_COLUMNS = { id: members.id, displayName: members.displayName, active: members.active };
 

@@ -3,6 +3,7 @@ import type { IncomingMessage } from 'node:http';
 import { Injectable } from '@nestjs/common';
 import {
   ContractError,
+  createNotFoundError,
   MAX_BASEMAP_BYTES,
   OFFLINE_BUFFER_M,
   type Basemap,
@@ -12,7 +13,6 @@ import { sql } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { getDatabaseTime } from '../database/query-helpers.ts';
 import { trials } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 import { FileStorage } from '../storage/file-storage.ts';
 import { receiveUpload, type UploadFormat } from '../storage/upload.ts';
 import {

@@ -1,10 +1,15 @@
-import type { Plot, Trait, Trial, TrialDetail } from '@plotside/core';
+import {
+  createNotFoundError,
+  type Plot,
+  type Trait,
+  type Trial,
+  type TrialDetail,
+} from '@plotside/core';
 import { and, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { QueryExecutor } from '../database/database.ts';
 import { getSingleRow } from '../database/query-helpers.ts';
 import { organisations, plots, traits, trials } from '../database/schema/index.ts';
-import { createNotFoundError } from '../http/errors.ts';
 
 export type TrialRow = typeof trials.$inferSelect;
 

@@ -10,6 +10,8 @@ import {
 /** Omits the look-alike characters 0/O, 1/I/L, 2/Z, 5/S, 8/B and U/V. */
 export const DEVICE_CODE_ALPHABET = '34679ACDEFGHJKMNPQRTWXY';
 export const DEVICE_CODE_LENGTH = 8;
+/** Prefixes are random because a counter would issue one again after a restore from backup. */
+export const SAMPLE_PREFIX_LENGTH = 4;
 export const ENROLMENT_LIFETIME_MS = 15 * 60_000;
 export const ENROLMENT_POLL_INTERVAL_MS = 5_000;
 

@@ -71,6 +71,16 @@ export function quoteValue(value: unknown): string {
   return JSON.stringify(value.slice(0, MAX_QUOTED_LENGTH) + suffix);
 }
 
+/** The error for an object that does not exist or belongs to another organisation. */
+export function createNotFoundError(
+  field: string,
+  objectName: string,
+  value: string,
+): ContractError {
+  const code = objectName === 'trial' ? 'unknown_trial' : 'not_found';
+  return new ContractError(code, `${field}: No such ${objectName} (value: ${quoteValue(value)})`);
+}
+
 function describeIssue(issue: z.core.$ZodIssue, input: unknown, inputName: string): string {
   const value = issue.path.reduce<unknown>(
     (parent, key) => (parent as Record<PropertyKey, unknown> | null | undefined)?.[key],

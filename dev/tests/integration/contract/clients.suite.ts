@@ -34,6 +34,12 @@ export function defineClientTests({ backend, organisation }) {
     },
   );
 
+  test('a file sent to an unknown route is not found', async () => {
+    const response = await organisation.phone.send('PUT /photos/1', createJpeg(), 'image/jpeg');
+
+    expectError(response, 404, 'not_found', '/photos/1');
+  });
+
   test('a member’s null fields are absent', async () => {
     const { admin } = organisation;
     const { id } = await admin.createMember({ displayName: 'Noor Haddad', active: null });

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import { applyDecorators, Get, Header, Param, StreamableFile } from '@nestjs/common';
+import { createNotFoundError } from '@plotside/core';
 import { render } from 'preact-render-to-string';
 import { AllowPublic } from '../../auth/auth.decorators.ts';
-import { createNotFoundError } from '../../http/errors.ts';
 import { RosterController } from '../http/roster.decorators.ts';
 import { BrandMark } from '../ui/icons.tsx';
 import {

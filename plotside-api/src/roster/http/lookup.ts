@@ -1,4 +1,4 @@
-import { createNotFoundError } from '../../http/errors.ts';
+import { createNotFoundError } from '@plotside/core';
 
 /** Returns the item with `id` from an organisation's list, or throws a 404 error. */
 export function getItemById<Item extends { id: string }>(items: Item[], id: string): Item {
