@@ -59,15 +59,24 @@ test('a tap outranks the proposal, and the card says when they differ', async ({
   await map.expectTarget('106', 'You are here');
 });
 
-test.describe('on rotated plots', () => {
-  test.use({ trials: [[BEAN_TRIAL], { scope: 'test' }] });
+test.describe('on rotated 0.4 m plots, which need a zoom beyond 24', () => {
+  const layoutOptions = {
+    ...BEAN_TRIAL.layoutOptions,
+    origin: [-111.97, 33.07],
+    plotWidthM: 0.4,
+    plotLengthM: 1.2,
+    rowGapM: 0.1,
+  };
+  test.use({ trials: [[{ ...BEAN_TRIAL, layoutOptions }], { scope: 'test' }] });
 
   test('a drag pauses follow-me, and turning it off ends proposals', async ({ phone }) => {
     const map = new MapPage(phone);
     const getPlotX = async (label) => (await map.locatePlot(label)).x;
     await phone.openTrial(BEAN_TRIAL.id);
-    await phone.standInPlot('B3', 0.3);
+    await phone.standInPlot('B3', 0.02);
     await expect.poll(() => map.countPlotsAcross('B3')).toBeCloseTo(3, 1);
+
+    expect(await map.listDrawnValues('labels', 'text')).toContain('B3\n✓');
 
     await map.dragElement(map.view, 100, 0);
     await expect(getFollowSwitch(phone)).not.toBeChecked();

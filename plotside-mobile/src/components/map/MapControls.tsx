@@ -15,7 +15,7 @@ export const MapControls = memo(function MapControls(): ReactElement {
   const { setFollowMode, showPlots } = useMapFocusService();
   const isFollowing = useMapFocus((state) => state.followMode === 'on');
   return (
-    <View pointerEvents="box-none" className="flex-row items-end gap-2">
+    <View pointerEvents="box-none" className="mt-auto flex-row items-end gap-2">
       <View pointerEvents="box-none" className="flex-1 gap-2">
         <AppliedOffsetChip />
         <AccuracyChip />

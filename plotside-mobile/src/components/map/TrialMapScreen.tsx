@@ -32,7 +32,6 @@ interface TrialMapScreenProps
   extends TargetCardProps, Pick<PlotMapProps, 'focus' | 'getPlotFill' | 'route'> {
   /** Takes the place of the card and the controls, except while plots are gathered. */
   panel?: ReactNode;
-  legend?: ReactNode;
 }
 
 /** Selects the plot that the route's `plotId` parameter names. */
@@ -62,7 +61,6 @@ function PanelPositionStatus(): ReactElement | null {
 
 export function TrialMapScreen({
   panel,
-  legend,
   focus,
   getPlotFill,
   route,
@@ -107,12 +105,9 @@ export function TrialMapScreen({
               </View>
               <LocationNotice />
               <PositionCheckOffer />
+              <MapControls />
             </>
           )}
-          <View pointerEvents="box-none" className="mt-auto gap-2">
-            {legend}
-            {!hasPanel && <MapControls />}
-          </View>
         </View>
         <View
           className="shrink"

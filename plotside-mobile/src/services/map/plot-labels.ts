@@ -10,6 +10,7 @@ import {
 } from '@plotside/core';
 import { fontSizes } from '@plotside/core/tokens';
 import type { Feature } from 'geojson';
+import { abbreviateLabel } from '../../utils/label-text';
 import { createPointFeature } from './map-features';
 import { containsBbox, type MapWindow } from './map-window';
 import type { GetPlotFill } from './plot-fills';
@@ -91,12 +92,11 @@ function createLabelSlot(plot: Plot, axis: PlotAxis, { camera, bbox }: MapWindow
   };
 }
 
-/** Keeps both ends, since long labels share a middle more often than a start or an end. */
+/** Returns nothing where too little of the label would remain to tell plots apart. */
 function shortenLabel(label: string, maxLength: number): string {
-  if (label.length <= maxLength) return label;
-  if (maxLength < MIN_SHORTENED_LENGTH) return '';
-  const headLength = Math.floor((maxLength - 1) / 3);
-  return `${label.slice(0, headLength)}…${label.slice(headLength + 1 - maxLength)}`;
+  return maxLength < Math.min(label.length, MIN_SHORTENED_LENGTH)
+    ? ''
+    : abbreviateLabel(label, maxLength);
 }
 
 /** MapLibre wraps only at spaces and hyphens, which labels seldom have. */
