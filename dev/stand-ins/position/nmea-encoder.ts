@@ -11,7 +11,7 @@ export interface GgaFields {
   correctionAgeS?: number;
 }
 
-export function encodeSentence(payload: string): string {
+function encodeSentence(payload: string): string {
   return `$${payload}*${computeNmeaChecksum(payload)}\r\n`;
 }
 

@@ -1,4 +1,4 @@
-import type { LonLat } from '../contract/index.ts';
+import type { Bbox, LonLat } from '../contract/index.ts';
 
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
@@ -34,4 +34,11 @@ export function createLocalProjection([originLon, originLat]: LonLat): LocalProj
 
 export function computeDistanceM(from: LonLat, to: LonLat): number {
   return Math.hypot(...createLocalProjection(from).projectPoint(to));
+}
+
+export function expandBbox([west, south, east, north]: Bbox, marginM: number): Bbox {
+  return [
+    ...createLocalProjection([west, south]).unprojectPoint([-marginM, -marginM]),
+    ...createLocalProjection([east, north]).unprojectPoint([marginM, marginM]),
+  ];
 }

@@ -4,6 +4,7 @@ import { getExteriorRing } from '../geometry/polygon.ts';
 import {
   computeDistanceM,
   createLocalProjection,
+  expandBbox,
   type LocalPoint,
 } from '../geometry/projection.ts';
 import type { FixMode } from './fix-quality.ts';
@@ -17,7 +18,7 @@ const MIN_CORNER_SEPARATION_M = 20;
 const CORNER_SEARCH_PLOT_COUNT = 16;
 const PLOTS_PER_CORNER = 4;
 /** Exceeds the usual differences between datums, which reach 2.3 m. */
-const MAX_DATUM_SHIFT_M = 2.5;
+const MAX_DATUM_SHIFT_M = 2.6;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
 
 export type CompassPoint = (typeof COMPASS_POINTS)[number];
@@ -49,11 +50,7 @@ export type PositionCheck =
 
 /** The plots on whose corner a user may be standing when a receiver reports `point`. */
 export function findCandidatePlots(plotIndex: PlotIndex, point: LonLat): Plot[] {
-  const { unprojectPoint } = createLocalProjection(point);
-  const plots = plotIndex.findPlotsInBbox([
-    ...unprojectPoint([-MAX_DATUM_SHIFT_M, -MAX_DATUM_SHIFT_M]),
-    ...unprojectPoint([MAX_DATUM_SHIFT_M, MAX_DATUM_SHIFT_M]),
-  ]);
+  const plots = plotIndex.findPlotsInBbox(expandBbox([...point, ...point], MAX_DATUM_SHIFT_M));
   return plots.length >= PLOTS_PER_CORNER
     ? plots
     : plotIndex.findNearestPlots(point, PLOTS_PER_CORNER);

@@ -1,15 +1,12 @@
 import type { Basemap, Bbox } from '../contract/index.ts';
-import { createLocalProjection } from '../geometry/index.ts';
+import { expandBbox } from '../geometry/index.ts';
 import { computeTileRanges, type TileRange } from './tile-range.ts';
 
 export const OFFLINE_BUFFER_M = 200;
 
 /** The area whose tiles a phone downloads: `trialBbox` plus 200 m on each side. */
-export function computeOfflineArea([west, south, east, north]: Bbox): Bbox {
-  return [
-    ...createLocalProjection([west, south]).unprojectPoint([-OFFLINE_BUFFER_M, -OFFLINE_BUFFER_M]),
-    ...createLocalProjection([east, north]).unprojectPoint([OFFLINE_BUFFER_M, OFFLINE_BUFFER_M]),
-  ];
+export function computeOfflineArea(trialBbox: Bbox): Bbox {
+  return expandBbox(trialBbox, OFFLINE_BUFFER_M);
 }
 
 /** Returns the area common to both boxes, or null if they do not overlap. */

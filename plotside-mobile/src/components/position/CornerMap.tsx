@@ -1,17 +1,18 @@
 import {
-  compareStrings,
+  computeDistanceM,
   findCandidatePlots,
   findNearestCorner,
   getExteriorRing,
+  type LonLat,
   type PlotCorner,
   type PositionCheck,
 } from '@plotside/core';
-import { useMemo, useState, type ReactElement } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
-import { useTrialPosition } from '../../hooks/useTrialPosition';
-import type { TrialPositionState } from '../../services/position/trial-position.service';
+import { useTrialPositionService } from '../../hooks/useTrialPosition';
 import { PlotMap } from '../map/PlotMap';
+
+const MIN_MOVEMENT_M = 0.3;
 
 interface CornerMapProps {
   check: PositionCheck;
@@ -19,16 +20,33 @@ interface CornerMapProps {
   onSelectCorner?(corner: PlotCorner | null): void;
 }
 
+/** The user's position, ignoring the sway of an antenna so that the map holds still for a tap. */
+function useSteadyPoint(): LonLat | null {
+  const { store } = useTrialPositionService();
+  const [steadyPoint, setSteadyPoint] = useState<LonLat | null>(null);
+  useEffect(() => {
+    function updatePoint(): void {
+      const { fix } = store.getState();
+      if (!fix) return;
+      const point: LonLat = [fix.lon, fix.lat];
+      setSteadyPoint((previous) =>
+        previous && computeDistanceM(previous, point) < MIN_MOVEMENT_M ? previous : point,
+      );
+    }
+    updatePoint();
+    return store.subscribe(updatePoint);
+  }, [store]);
+  return steadyPoint;
+}
+
 /** Shows the plots around the user. A drag holds the camera until the next step of `check`. */
 export function CornerMap({ check, selectedCorner, onSelectCorner }: CornerMapProps): ReactElement {
   const plotIndex = useOpenTrial().getPlotIndex();
   const [checkAtDrag, setCheckAtDrag] = useState<PositionCheck>();
-  const nearbyPlots = useTrialPosition(
-    useShallow(({ fix }: TrialPositionState) =>
-      (fix ? findCandidatePlots(plotIndex, [fix.lon, fix.lat]) : []).sort((left, right) =>
-        compareStrings(left.id, right.id),
-      ),
-    ),
+  const userPoint = useSteadyPoint();
+  const nearbyPlots = useMemo(
+    () => (userPoint ? findCandidatePlots(plotIndex, userPoint) : []),
+    [plotIndex, userPoint],
   );
   const focus = useMemo(() => ({ kind: 'fit' as const, plots: nearbyPlots }), [nearbyPlots]);
   const isSelectable = onSelectCorner !== undefined;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { positionCheckStrings } from '../../constants/strings/position';
 import { useTrialPosition, useTrialPositionService } from '../../hooks/useTrialPosition';
-import { MapPrompt } from './MapPrompt';
+import { PromptCard } from './PromptCard';
 import { openPositionCheck } from './position-check-route';
 
 export function PositionCheckOffer(): ReactElement | null {
@@ -9,7 +9,7 @@ export function PositionCheckOffer(): ReactElement | null {
   const receiverId = useTrialPosition((state) => (state.isCheckOffered ? state.receiverId : null));
   if (!receiverId) return null;
   return (
-    <MapPrompt
+    <PromptCard
       {...positionCheckStrings.offer}
       action={{ label: positionCheckStrings.startCheck, onPress: () => openPositionCheck(trialId) }}
       onDismiss={() => savePositionCheck(receiverId, null)}

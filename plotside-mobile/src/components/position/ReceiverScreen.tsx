@@ -13,11 +13,11 @@ import { navigateBack } from '../../utils/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { ListRow } from '../ui/ListRow';
 import { MessageView } from '../ui/MessageView';
-import { Notice } from '../ui/Notice';
 import { RowSkeletons } from '../ui/RowSkeletons';
 import { ScreenLayout } from '../ui/ScreenLayout';
 import { SurfaceCard } from '../ui/SurfaceCard';
 import { openPositionCheck } from './position-check-route';
+import { PromptCard } from './PromptCard';
 import { ReceiverCard } from './ReceiverCard';
 import { ReceiverScanList } from './ReceiverScanList';
 
@@ -77,7 +77,7 @@ export function ReceiverScreen({ trialId }: { trialId?: string }): ReactElement 
 
   return (
     <ScreenLayout title={receiverStrings.title} onBack={navigateBack} footer={footer}>
-      {locationProblem && <Notice tone="neutral" {...locationProblem} />}
+      {locationProblem && <PromptCard {...locationProblem} />}
       {device && <ReceiverCard device={device} status={status} />}
       {access === 'unknown' && <RowSkeletons rowCount={2} />}
       {access === 'on' && needsDevice && <ReceiverScanList />}

@@ -5,15 +5,14 @@ import { ActionButton, type ActionButtonProps } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { SurfaceCard } from '../ui/SurfaceCard';
 
-interface MapPromptProps {
+interface PromptCardProps {
   title: string;
   message: string;
   action?: ActionButtonProps;
-  onDismiss(): void;
+  onDismiss?(): void;
 }
 
-/** A dismissible card over the map, which stays usable around it. */
-export function MapPrompt({ title, message, action, onDismiss }: MapPromptProps): ReactElement {
+export function PromptCard({ title, message, action, onDismiss }: PromptCardProps): ReactElement {
   return (
     <SurfaceCard role="status" className="gap-0.5 border border-divider p-3">
       <AppText weight="bold">{title}</AppText>
@@ -21,7 +20,14 @@ export function MapPrompt({ title, message, action, onDismiss }: MapPromptProps)
         {message}
       </AppText>
       <View className="mt-1.5 flex-row flex-wrap justify-end gap-2">
-        <ActionButton variant="text" isCompact label={positionStrings.notNow} onPress={onDismiss} />
+        {onDismiss && (
+          <ActionButton
+            variant="text"
+            isCompact
+            label={positionStrings.notNow}
+            onPress={onDismiss}
+          />
+        )}
         {action && <ActionButton variant="secondary" isCompact {...action} />}
       </View>
     </SurfaceCard>
