@@ -19,14 +19,14 @@ test.use({ trials: [[LARGE_TRIAL], { scope: 'test' }] });
 
 /**
  * Runs in the page. React stores an element's props on its DOM node and replaces them whenever the
- * element's owner renders. The result lists the elements outside the map that have rendered since.
+ * element's owner renders. The result lists the visible elements outside the map that rendered since.
  */
 function trackRenders() {
   const getProps = (element) =>
     Object.entries(element).find(([key]) => key.startsWith('__reactProps'))?.[1];
   const listElements = () =>
     [...document.querySelectorAll('#root *')].filter(
-      (element) => !element.closest('[data-testid="plot-map"]'),
+      (element) => element.checkVisibility() && !element.closest('[data-testid="plot-map"]'),
     );
   const initialProps = new Map(listElements().map((element) => [element, getProps(element)]));
   return () =>
