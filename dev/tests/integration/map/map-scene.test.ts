@@ -57,6 +57,15 @@ describe('what the map view is handed', () => {
     }
   });
 
+  it('is an unbroken route in lines that fit MapLibre’s vertex limit', () => {
+    const { plots, session } = openScene({ rowCount: 100, rangeCount: 70 });
+    const [first, second] = getFeatures(session.updateContent({ route: plots }), 'route')
+      .slice(1)
+      .map(({ geometry }) => geometry.coordinates);
+    expect([first.length, second.length]).toEqual([5001, 2000]);
+    expect(second[0]).toEqual(first.at(-1));
+  });
+
   it('includes a fill that changed out of view once the camera arrives there', () => {
     const { plots, session } = openScene({ rowCount: 100, rangeCount: 40 });
     session.setFocus({ kind: 'reveal', plot: plots[0] });

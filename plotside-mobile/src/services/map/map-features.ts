@@ -9,6 +9,8 @@ import type { Feature, GeoJsonProperties, Geometry } from 'geojson';
 import type { MapLayer, MapSource } from '../../adapters/map-view';
 
 const CIRCLE_SEGMENT_COUNT = 64;
+/** MapLibre reserves ten vertices for each point of a line, and allows a line 65,535. */
+const MAX_LINE_SEGMENT_COUNT = 5000;
 
 export interface MapPosition {
   point: LonLat;
@@ -40,13 +42,15 @@ export function createOutlineFeatures(outlines: readonly Target[]): Feature[] {
 }
 
 export function createRouteFeatures(route: readonly Plot[]): Feature[] {
-  const coordinates = route.map((plot) => computePolygonCentre(plot.polygon));
-  const [start, second] = coordinates;
+  const points = route.map((plot) => computePolygonCentre(plot.polygon));
+  const [start, second] = points;
   if (!start || !second) return [];
-  return [
-    createFeature({ type: 'LineString', coordinates }, { part: 'line' }),
-    createPointFeature(start, { part: 'start' }),
-  ];
+  const features = [createPointFeature(start, { part: 'start' })];
+  for (let index = 0; index < points.length - 1; index += MAX_LINE_SEGMENT_COUNT) {
+    const coordinates = points.slice(index, index + MAX_LINE_SEGMENT_COUNT + 1);
+    features.push(createFeature({ type: 'LineString', coordinates }, { part: 'line' }));
+  }
+  return features;
 }
 
 export function createMarkerFeatures(markers: readonly MapMarker[]): Feature[] {
