@@ -41,7 +41,7 @@ function findStepFrom(
     : { plotId, itemKey: item.key, subsampleNumber };
 }
 
-function getFirstStep(context: ScoringContext, plotId: string): ScoringStep {
+export function getFirstStep(context: ScoringContext, plotId: string): ScoringStep {
   return (
     findStepFrom(context, plotId) ?? { plotId, itemKey: context.items[0]!.key, subsampleNumber: 1 }
   );

@@ -5,6 +5,7 @@ import {
   advanceFromStep,
   findPreviousStep,
   followPosition,
+  getFirstStep,
   moveToPlot,
   moveToStep,
 } from './session-navigation.ts';
@@ -38,6 +39,8 @@ export type ScoringEvent =
   | { type: 'text'; text: string }
   /** `freeze` holds the target while a sheet or Entry capture is open. `stop` asks to leave. */
   | { type: 'freeze' | 'stop' }
+  /** A round has begun, so the steps of the visit that the last round had filled are open again. */
+  | { type: 'restart-visit' }
   | { type: 'select-plot'; plotId: string }
   | { type: 'position'; plotId: string | null }
   | { type: 'captured'; kind: 'photo' | 'sample'; plotId: string; entryId: string };
@@ -47,9 +50,9 @@ export type ScoringWrite =
   | { kind: 'revise'; entryId: string; step: ScoringStep; trait: Trait; reading: Reading }
   | { kind: 'delete'; entryId: string; step: ScoringStep };
 
-/** Why an event had no effect. `turn-pending` events apply once the turn is confirmed. */
+/** Why an event had no effect. A `held` one is applied once the turn is confirmed. */
 export type ScoringRefusal =
-  'half-typed' | 'turn-pending' | 'no-target' | 'other-trait' | 'not-a-number';
+  'half-typed' | 'turn-pending' | 'held' | 'no-target' | 'other-trait' | 'not-a-number';
 
 export interface ScoringTransition {
   /** If there is a `write`, this holds only once that has committed. */
@@ -154,6 +157,10 @@ function applyEvent(
       return { session: { ...session, isTargetFrozen: step !== null } };
     case 'stop':
       return typedText ? refuse('half-typed') : { session };
+    case 'restart-visit':
+      return {
+        session: { ...session, typedText: '', step: step && getFirstStep(context, step.plotId) },
+      };
     case 'confirm-turn':
       return { session: { ...session, isTurnPending: false } };
     case 'undo':

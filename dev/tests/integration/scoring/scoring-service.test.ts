@@ -18,7 +18,7 @@ describe('taps made while a write is in flight', () => {
     const fixture = await createScoringPhone();
     await fixture.start();
     await fixture.tapDuringWrite('123456');
-    expect(fixture.getState().refusal).toBe('turn-pending');
+    expect(fixture.getState().refusal).toBe('held');
     expect(await fixture.listValues()).toHaveLength(4);
     await fixture.tap('confirm-turn');
     expect((await fixture.listValues()).slice(4)).toEqual(['203=6', '204=5']);
@@ -112,6 +112,15 @@ describe('a restart', () => {
 });
 
 describe('a run', () => {
+  it('saves no tap that is repeated on the dimmed keys of a turn', async () => {
+    const fixture = await createScoringPhone();
+    await fixture.start();
+    await fixture.tap(...'1234', '5', '5');
+    expect([fixture.getState().refusal, fixture.haptics.at(-1)]).toEqual(['turn-pending', 'error']);
+    await fixture.tap('confirm-turn', '5');
+    expect((await fixture.listValues()).slice(4)).toEqual(['204=5']);
+  });
+
   it('stays on its plot when the office republishes the trial with more plots', async () => {
     const fixture = await createScoringPhone();
     await fixture.start();

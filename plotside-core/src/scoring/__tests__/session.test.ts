@@ -138,6 +138,14 @@ describe('a visit', () => {
     expect(scorer.getStep()).toBe('101 ears 3');
   });
 
+  it('goes back to the first subsample when a new round begins', () => {
+    const scorer = createScorer([EARS]);
+    ['80', '75'].forEach(scorer.enterNumber);
+    scorer.observations.length = 0;
+    scorer.send({ type: 'restart-visit' });
+    expect(scorer.getStep()).toBe('101 ears 1');
+  });
+
   it('ends a trait with the reason why it cannot be scored', () => {
     const scorer = createScorer([EARS, LODGING]);
     scorer.tap({ type: 'missing', missingReason: 'Grazed' });

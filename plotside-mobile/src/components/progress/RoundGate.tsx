@@ -12,7 +12,7 @@ const strings = progressStrings.round;
 
 interface RoundGateProps {
   traits: readonly Trait[];
-  onAnswer?(): void;
+  onAnswer?(isNewRound: boolean): void;
   children?: ReactNode;
 }
 
@@ -40,8 +40,8 @@ export function RoundGate({ traits, onAnswer, children }: RoundGateProps): React
   }
 
   function answerQuestion(startDay: string | null): void {
-    onAnswer?.();
     setStartDay(startDay);
+    onAnswer?.(startDay !== round.startDay);
   }
 
   return (

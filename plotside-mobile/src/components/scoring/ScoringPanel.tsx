@@ -36,6 +36,11 @@ export const ScoringPanel = memo(function ScoringPanel({ run }: { run: ActiveRun
     [guardKeys],
   );
 
+  function handleRoundAnswer(isNewRound: boolean): void {
+    guardKeys();
+    if (isNewRound) runner.dispatchEvent({ type: 'restart-visit' });
+  }
+
   function renderBody(): ReactElement {
     if (failure) return <FailureView failure={failure} />;
     const isFinished = !step && !run.plan.isFollowingPosition;
@@ -66,7 +71,7 @@ export const ScoringPanel = memo(function ScoringPanel({ run }: { run: ActiveRun
           onSwitchPlot={({ id }) => runner.dispatchEvent({ type: 'select-plot', plotId: id })}
         />
       )}
-      <RoundGate traits={traits} onAnswer={guardKeys}>
+      <RoundGate traits={traits} onAnswer={handleRoundAnswer}>
         {renderBody()}
       </RoundGate>
       {sheetName && <PanelSheet name={sheetName} run={run} onShowSheet={showSheet} />}

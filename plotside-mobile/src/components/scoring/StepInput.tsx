@@ -13,6 +13,7 @@ import { scoringStrings } from '../../constants/strings/scoring';
 import { useAdapters } from '../../hooks/useAdapters';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useRunnerState, useScoringOptions, useScoringService } from '../../hooks/useScoring';
+import type { RunnerState } from '../../services/scoring/session-runner';
 import type { LiveVisitItem } from '../../services/scoring/visit-items';
 import { openCapture } from '../../utils/capture-routes';
 import { CategoryKeys } from '../capture/CategoryKeys';
@@ -21,6 +22,10 @@ import { KeyboardScannerInput } from '../capture/KeyboardScannerInput';
 import { NumberPad } from '../capture/NumberPad';
 import { ScannableField } from '../capture/ScannableField';
 import { ActionButton } from '../ui/ActionButton';
+
+function hasTargetPlot({ session }: RunnerState): boolean {
+  return session.step !== null && !session.isTurnPending;
+}
 
 /** Empties at once on saving, so text that arrives during the write starts the next value. */
 function TextEntry(): ReactElement {
@@ -37,8 +42,8 @@ function TextEntry(): ReactElement {
   );
 
   function changeText(nextText: string): void {
-    setText(nextText);
     runner.dispatchEvent({ type: 'text', text: nextText });
+    if (hasTargetPlot(runner.store.getState())) setText(nextText);
   }
 
   function saveText(savedText: string): void {
@@ -141,9 +146,7 @@ export const StepInput = memo(function StepInput({
 }: StepInputProps): ReactElement {
   const { submitText } = useScoringService();
   const [options] = useScoringOptions();
-  const hasTarget = useRunnerState(
-    ({ session }) => session.step !== null && !session.isTurnPending,
-  );
+  const hasTarget = useRunnerState(hasTargetPlot);
   const isInstrumentRead =
     item.kind === 'measurement' && item.trait.type === 'numeric' && options.isKeyboardValue;
   return (

@@ -71,7 +71,8 @@ export const scoringStrings = {
       isPartial ? `Finished early on ${fitLabel(label)}` : `Skipped ${fitLabel(label)}`,
     refusals: {
       'half-typed': 'Save or undo the typed value first',
-      'turn-pending': 'Confirm the plot to save what you tapped',
+      'turn-pending': 'Not saved: confirm the plot first',
+      held: 'Confirm the plot to save what you tapped',
       'not-a-number': 'Not saved: that isn’t a number',
       'no-target': 'Your last tap wasn’t saved: it had no plot',
       'other-trait': 'Your last tap wasn’t saved: the trait changed',

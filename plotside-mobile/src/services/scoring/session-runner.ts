@@ -50,7 +50,12 @@ export function createSessionRunner(options: RunnerOptions): SessionRunner {
     refusal: null,
   }));
   let queue: ScoringEvent[] = [];
-  /** Taps for the first plot of a pass, made before the turn was on screen. */
+  /** The events that arrived during a write. */
+  const delayedEvents = new WeakSet<ScoringEvent>();
+  /**
+   * Taps for the next pass that were made before the turn was on screen. Later ones are refused,
+   * because a recorder repeats a tap that had no effect.
+   */
   const heldTaps: ScoringEvent[] = [];
   let pendingWrite: Promise<void> | null = null;
   let isProcessing = false;
@@ -59,8 +64,9 @@ export function createSessionRunner(options: RunnerOptions): SessionRunner {
     const { session: previous, refusal: previousRefusal } = store.getState();
     const { session } = transition;
     let refusal = transition.refusal;
-    if (event && refusal === 'turn-pending') {
+    if (event && refusal === 'turn-pending' && delayedEvents.has(event)) {
       heldTaps.push(event);
+      refusal = 'held';
     } else if (heldTaps.length > 0 && (!session.isTurnPending || session.step !== previous.step)) {
       const taps = heldTaps.splice(0);
       if (event?.type === 'confirm-turn') queue.unshift(...taps);
@@ -115,6 +121,7 @@ export function createSessionRunner(options: RunnerOptions): SessionRunner {
   return {
     store,
     dispatchEvent(event) {
+      if (pendingWrite) delayedEvents.add(event);
       queue.push(event);
       processQueue();
     },
