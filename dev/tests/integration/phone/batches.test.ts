@@ -79,3 +79,19 @@ test('a long queue sends a failing server about one request a second', async () 
   await clock.advanceTime(10_000);
   expect(phone.getCounts().sent).toBe(1_500);
 });
+
+test('entries that each timed out alone upload in growing batches once the server answers', async () => {
+  const { phone, clock } = await setUpPhone();
+  phone.interceptRoute('/entries', hangRequest);
+  for (let value = 0; value < 100; value++) {
+    phone.organisation.session.recordActivity();
+    await phone.saveHeight(value);
+    await clock.advanceTime(MINUTE_MS);
+  }
+  phone.interceptor = null;
+  phone.requests.length = 0;
+  await phone.organisation.sync.retryNow();
+  await clock.advanceTime(11 * MINUTE_MS);
+  expect(phone.getCounts().sent).toBe(100);
+  expect(phone.getBatchSizes().length).toBeLessThanOrEqual(15);
+});

@@ -40,6 +40,8 @@ export async function uploadDueEntries(
   /** Entries whose later revisions must wait, because an earlier one failed. */
   const blockedIds = new Set<string>();
   let batchSizeLimit = MAX_BATCH_SIZE;
+  /** The size of the last batch if the server answered it, else 0. */
+  let answeredBatchSize = 0;
   let consecutiveFailureCount = 0;
   let isInterrupted = false;
 
@@ -103,6 +105,7 @@ export async function uploadDueEntries(
       device.token,
       batch.map(({ body }) => body),
     );
+    answeredBatchSize = response.isOk ? batch.length : 0;
     if (response.isOk) {
       consecutiveFailureCount = 0;
       batchSizeLimit = Math.min(batchSizeLimit * 2, MAX_BATCH_SIZE);
@@ -185,9 +188,9 @@ export async function uploadDueEntries(
       const { id, deleted, mediaIds } = revision.body;
       if (!deleted && mediaIds.length > 0 && !(await uploadPhotos(revision))) continue;
       const ownSizeLimit = queue.getMaxBatchSize(id);
-      if (batch.length >= Math.min(batchSizeLimit, entrySizeLimit, ownSizeLimit)) {
-        await uploadBatch(batch.splice(0));
-      }
+      // A day of timeouts leaves every entry's limit at 1, so each answer doubles the size again.
+      const sizeLimit = Math.max(Math.min(entrySizeLimit, ownSizeLimit), answeredBatchSize * 2);
+      if (batch.length >= Math.min(batchSizeLimit, sizeLimit)) await uploadBatch(batch.splice(0));
       entrySizeLimit = batch.length === 0 ? ownSizeLimit : Math.min(entrySizeLimit, ownSizeLimit);
       batch.push(revision);
     }
