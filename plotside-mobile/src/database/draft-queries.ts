@@ -1,4 +1,4 @@
-import { desc, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import type { Executor } from './database';
 import { isInList } from './json-sql';
 import { drafts, media } from './schema';
@@ -21,8 +21,8 @@ export async function updateCameraDraft(executor: Executor, entryId: string | nu
   await executor.update(drafts).set({ isAwaitingCamera: sql`${drafts.entryId} is ${entryId}` });
 }
 
-export async function deleteDrafts(executor: Executor, entryIds: readonly string[]): Promise<void> {
-  await executor.delete(drafts).where(isInList(drafts.entryId, entryIds));
+export async function deleteDraftRow(executor: Executor, entryId: string): Promise<void> {
+  await executor.delete(drafts).where(eq(drafts.entryId, entryId));
 }
 
 export async function insertMedia(

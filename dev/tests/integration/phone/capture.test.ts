@@ -39,6 +39,39 @@ describe('a draft', () => {
     await phone.organisation.entries.editEntry(id, { value: 2 });
     expect(phone.getDrafts()).toEqual([]);
   });
+
+  test('of an edit follows its entry to another plot, and is deleted with it', async () => {
+    const { phone, plotIds, clock } = await setUpPhone();
+    const { id } = await phone.savePhoto();
+    const draft = phone.createDraft({ entryId: id, baseRevision: 1, values: { text: 'Rust' } });
+    const mediaId = await phone.organisation.photos.capturePhoto(draft);
+    await phone.organisation.entries.editEntry(id, { plotIds: [plotIds[1]] });
+    const expectedDrafts = [{ plotIds: [plotIds[1]], values: draft.values, mediaIds: [mediaId] }];
+    expect(phone.getDrafts()).toMatchObject(expectedDrafts);
+    await phone.restartApp();
+    expect(phone.getDrafts()).toMatchObject(expectedDrafts);
+
+    await phone.organisation.entries.deleteEntry(id);
+    await clock.advanceTime(0);
+    expect(phone.getDrafts()).toEqual([]);
+    expect(phone.media.documents.size).toBe(1);
+  });
+
+  test("of an edit is kept when another phone's later edit has a lower revision number", async () => {
+    const { phone, clock, addPhone } = await setUpPhone();
+    const { id } = await phone.savePhoto();
+    const otherPhone = await addPhone();
+    await phone.organisation.entries.editEntry(id, { text: 'Rust' });
+    await phone.organisation.entries.editEntry(id, { text: 'Leaf rust' });
+    await clock.advanceTime(1_000);
+    await otherPhone.organisation.entries.editEntry(id, { text: 'Stripe rust' });
+    await clock.advanceTime(MINUTE_MS);
+    expect(await phone.getHistory()).toMatchObject([{ revision: { revision: 2 } }]);
+
+    const draft = phone.createDraft({ entryId: id, baseRevision: 2 });
+    const mediaId = await phone.organisation.photos.capturePhoto(draft);
+    expect(phone.getDrafts()).toMatchObject([{ mediaIds: [mediaId] }]);
+  });
 });
 
 describe('a photo', () => {

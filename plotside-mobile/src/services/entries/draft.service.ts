@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { Transaction } from '../../database/database';
 import {
-  deleteDrafts,
+  deleteDraftRow,
   deleteMedia,
   insertMedia,
   selectDrafts,
@@ -9,6 +10,7 @@ import {
   upsertDraft,
   type DraftRow,
 } from '../../database/draft-queries';
+import { selectEntriesById } from '../../database/revision-queries';
 import type { SessionService } from '../device/session.service';
 import type { OrganisationContext, ReadonlyStore } from '../service-context';
 import { ServiceError } from '../service-error';
@@ -34,7 +36,13 @@ export interface DraftService {
   getCameraDraft(): Draft | undefined;
   /** Replaces the draft's photo with an imported file. */
   attachPhoto(entryId: string, photo: { id: string; bytes: number }): Promise<void>;
-  closeDrafts(transaction: Transaction, savedChanges: readonly SavedChange[]): Promise<void>;
+  /** Deletes the drafts of the changed entries, except that a moved entry's draft moves with it. */
+  applySavedChanges(transaction: Transaction, savedChanges: readonly SavedChange[]): Promise<void>;
+}
+
+/** A form never changes its entry's plots, so such a change did not come from the draft. */
+function isMove({ revision, previous }: SavedChange): boolean {
+  return previous !== null && !shallow(revision.plotIds, previous.plotIds);
 }
 
 export async function createDraftService(
@@ -80,12 +88,41 @@ export async function createDraftService(
 
   async function deletePhotos(
     { executor, onCommit }: Transaction,
-    { mediaIds }: Draft,
+    mediaIds: readonly string[],
   ): Promise<void> {
+    if (mediaIds.length === 0) return;
     await deleteMedia(executor, mediaIds);
     for (const mediaId of mediaIds) {
       onCommit(() => void mediaFiles.deleteFile(getMediaPath(mediaId)).catch(reportError));
     }
+  }
+
+  /** Also deletes the draft's photos, other than `savedMediaIds`. */
+  async function deleteDraft(
+    transaction: Transaction,
+    { entryId, mediaIds }: Draft,
+    savedMediaIds: readonly string[] = [],
+  ): Promise<void> {
+    await deleteDraftRow(transaction.executor, entryId);
+    await deletePhotos(
+      transaction,
+      mediaIds.filter((id) => !savedMediaIds.includes(id)),
+    );
+  }
+
+  async function updateDraft(
+    { executor, onCommit }: Transaction,
+    draft: Draft,
+    changes: Partial<Draft>,
+  ): Promise<void> {
+    await upsertDraft(executor, { ...draft, ...changes });
+    onCommit(() => replaceDraft(draft.entryId, { ...findDraft(draft.entryId)!, ...changes }));
+  }
+
+  /** Another phone's edit can be current with a lower number than this phone last saved. */
+  async function isCurrentRevision(entryId: string, revisionNumber: number): Promise<boolean> {
+    const [entry] = await database.read((executor) => selectEntriesById(executor, [entryId]));
+    return entry?.revision.revision === revisionNumber;
   }
 
   function assertOwner(draft: Draft | undefined): void {
@@ -100,7 +137,8 @@ export async function createDraftService(
   return {
     store,
     saveDraft: async ({ entryId, trialId, plotIds, kind, values, baseRevision = 0 }) => {
-      if ((savedRevisionNumbers.get(entryId) ?? 0) > baseRevision) return;
+      const isSaved = (savedRevisionNumbers.get(entryId) ?? 0) > baseRevision;
+      if (isSaved && !(await isCurrentRevision(entryId, baseRevision))) return;
       const draft = findDraft(entryId) ?? {
         entryId,
         trialId,
@@ -121,8 +159,7 @@ export async function createDraftService(
         const draft = findDraft(entryId);
         if (!draft) return;
         assertOwner(draft);
-        await deleteDrafts(transaction.executor, [entryId]);
-        await deletePhotos(transaction, draft);
+        await deleteDraft(transaction, draft);
         transaction.onCommit(() => replaceDraft(entryId, null));
       }),
     getCameraDraft: () => allDrafts.find((draft) => draft.isAwaitingCamera),
@@ -137,21 +174,23 @@ export async function createDraftService(
       database.write(async (transaction) => {
         const draft = findDraft(entryId);
         if (!draft) throw new ServiceError('not-found', `No draft has entryId ${entryId}`);
-        const changes = { mediaIds: [photo.id], isAwaitingCamera: false };
-        await deletePhotos(transaction, draft);
+        await deletePhotos(transaction, draft.mediaIds);
         await insertMedia(transaction.executor, { ...photo, entryId });
-        await upsertDraft(transaction.executor, { ...draft, ...changes });
-        transaction.onCommit(() => replaceDraft(entryId, { ...findDraft(entryId)!, ...changes }));
+        await updateDraft(transaction, draft, { mediaIds: [photo.id], isAwaitingCamera: false });
       }),
-    closeDrafts: async ({ executor, onCommit }, savedChanges) => {
-      const entryIds = savedChanges.map(({ revision }) => revision.id).filter(findDraft);
-      if (entryIds.length > 0) await deleteDrafts(executor, entryIds);
-      onCommit(() => {
-        for (const { revision } of savedChanges) {
-          savedRevisionNumbers.set(revision.id, revision.revision);
-          if (findDraft(revision.id)) replaceDraft(revision.id, null);
+    applySavedChanges: async (transaction, savedChanges) => {
+      for (const savedChange of savedChanges) {
+        const { id, revision, plotIds, mediaIds } = savedChange.revision;
+        const draft = findDraft(id);
+        transaction.onCommit(() => savedRevisionNumbers.set(id, revision));
+        if (isMove(savedChange)) {
+          if (draft) await updateDraft(transaction, draft, { plotIds, baseRevision: revision });
+        } else {
+          if (draft) await deleteDraft(transaction, draft, mediaIds);
+          // The form can also create the draft in memory during this transaction.
+          transaction.onCommit(() => findDraft(id) && replaceDraft(id, null));
         }
-      });
+      }
     },
   };
 }

@@ -108,7 +108,7 @@ export function createEntryService(
       onCommit(onSave);
       onCommit(() => observations.applyRevisions(newRevisions));
       await samples.recordSamples(transaction, newRevisions);
-      await drafts.closeDrafts(transaction, savedChanges);
+      await drafts.applySavedChanges(transaction, savedChanges);
       await preferences.storeWrites(transaction, options.preferences ?? []);
       return savedChanges;
     });

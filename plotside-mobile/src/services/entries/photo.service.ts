@@ -76,7 +76,8 @@ export function createPhotoService(
   return {
     capturePhoto: (draft) =>
       receivePhoto(draft.entryId, async () => {
-        await Promise.all([drafts.saveDraft(draft), drafts.setCameraDraft(draft.entryId)]);
+        await drafts.saveDraft(draft);
+        await drafts.setCameraDraft(draft.entryId);
         return camera.takePhoto().catch((error: unknown) => {
           throw new ServiceError('camera-failed', 'Camera.takePhoto rejected', error);
         });
