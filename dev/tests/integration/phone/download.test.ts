@@ -2,7 +2,13 @@ import { computePolygonCentre } from '@plotside/core';
 import { listTrials } from '@plotside/mobile/src/services/trial.service';
 import { describe, expect, test } from 'vitest';
 import { createGridTrial } from '../../../headless/environment.ts';
-import { dropRequest, MINUTE_MS, setUpPhone, TRIAL_ID } from './phone-fixture.ts';
+import {
+  dropRequest,
+  MINUTE_MS,
+  setUpOrganisation,
+  setUpPhone,
+  TRIAL_ID,
+} from './phone-fixture.ts';
 
 const openTrial = (phone) => phone.organisation.trials.openTrial(TRIAL_ID);
 
@@ -134,6 +140,26 @@ test('an entry that arrives before its trait can be edited', async () => {
   await phone.organisation.entries.editEntry(id, { value: 2 });
   await clock.advanceTime(1_000);
   expect(await admin.listEntries(TRIAL_ID)).toMatchObject([{ value: 2 }]);
+});
+
+test('a later server may add fields to every object of its responses', async () => {
+  const { admin, backend, clock, addPhone } = await setUpOrganisation();
+  const addField = (key, value) =>
+    value?.constructor === Object && key !== 'attributes' ? { ...value, newField: [1] } : value;
+  const handleRequest = async (request) => {
+    const response = await backend.handleRequest(request);
+    return { ...response, body: JSON.stringify(response.body, addField) };
+  };
+  const phone = await addPhone(undefined, { handleRequest });
+  await phone.savePhoto();
+  await phone.saveSample('A1');
+  await clock.advanceTime(1_000);
+  await phone.saveHeight(1);
+  const otherPhone = await addPhone(undefined, { handleRequest });
+  expect(phone.getCounts()).toEqual({ sent: 3, waiting: 0, failed: 0 });
+  expect(new Set((await otherPhone.getHistory()).map(({ revision }) => revision))).toEqual(
+    new Set(await admin.listEntries(TRIAL_ID)),
+  );
 });
 
 test('a download neither confirms nor replaces a queued revision', async () => {
