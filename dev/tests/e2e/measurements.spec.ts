@@ -155,14 +155,16 @@ test('subsamples hold the plot until the last, and a visit can be finished later
   await phone.tapButton('Finish');
 
   await capture.openForm('101', 'Measure');
+  await capture.getOption(/^Subsample 2 of 5/).click();
+  await saveSubsample(2, '92');
   await saveSubsample(4, '88');
   await saveSubsample(5, '91');
   await capture.expectClosed();
   await expectServerEntries(
-    [90, 90, 45, 88, 91].map((value, index) => ({
+    [90, 90, 45, 92, 88, 91].map((value, index) => ({
       labels: ['101'],
       value,
-      subsampleNumber: index + 1,
+      subsampleNumber: [1, 2, 3, 2, 4, 5][index],
     })),
   );
 });

@@ -10,6 +10,10 @@ test('a sample gets a code and the last type, and the office’s status reaches 
   await capture.openForm('101', 'Sample');
   const firstCode = await capture.getField('Sample code').inputValue();
   expect(firstCode).toMatch(/^\w+-0001$/);
+  await phone.suspendApp(11 * 60_000);
+  await phone.unlock();
+  await expect(phone.getButton(/^Continue/)).toHaveCount(2);
+  await capture.resumeDraft('101');
   await capture.saveButton.click();
   await phone.expectText('Say what the sample is.');
   await capture.getOption('Leaf').click();

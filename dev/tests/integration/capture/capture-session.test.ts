@@ -1,5 +1,6 @@
 import { getCalendarDay } from '@plotside/core';
 import { loadCaptureSession } from '@plotside/mobile/src/services/capture/capture-session';
+import { findNextSubsampleNumber } from '@plotside/mobile/src/services/capture/subsample-numbers';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createGridTrial, createHeadlessEnvironment } from '../../../headless/environment.ts';
 
@@ -56,6 +57,38 @@ test('a draft is resumed only for its own kind, plots and recorder', async () =>
   expect(await loadSession({ entryId })).toBeNull();
 });
 
+test('a measurement draft is not resumed in place of the chosen trait', async () => {
+  const entryId = phone.organisation.entries.createEntryId();
+  const draft = { entryId, trialId, plotIds, kind: 'measurement' };
+  const request = { kind: 'measurement', plotIds };
+
+  await phone.organisation.drafts.saveDraft({ ...draft, values: { traitId: 'height' } });
+  expect((await loadSession(request)).entryId).not.toBe(entryId);
+  await phone.organisation.drafts.saveDraft({ ...draft, values: { traitId: 'ear-length' } });
+  expect((await loadSession(request)).entryId).toBe(entryId);
+});
+
+test('an untouched sample form keeps its generated code over a restart', async () => {
+  const { entryId, initialValues } = await loadSession({ kind: 'sample', plotIds });
+  await phone.launchApp();
+  await environment.signIn(phone);
+  expect(await loadSession({ kind: 'sample', plotIds })).toMatchObject({
+    entryId,
+    draftValues: initialValues,
+  });
+});
+
+test('the draft of an entry that another phone moved and deleted names the plot that it saves to', async () => {
+  const entryId = await saveEntry({ kind: 'note', text: 'Hail' });
+  const draft = { entryId, trialId, plotIds, kind: 'note', values: {}, baseRevision: 1 };
+  await phone.organisation.drafts.saveDraft(draft);
+  const { entries } = (await environment.createUnlockedPhone()).organisation;
+  await entries.editEntry(entryId, { plotIds: [plotIds[1]] });
+  await entries.deleteEntry(entryId);
+  await environment.clock.advanceTime(60_000);
+  expect((await loadSession({ entryId })).plotIds).toEqual([plotIds[1]]);
+});
+
 test('the draft of an edit never takes the place of a new entry', async () => {
   const entryId = await saveEntry({ kind: 'note', text: 'Hail' });
   const values = { text: 'Hail damage' };
@@ -108,6 +141,29 @@ test('a measurement starts at the first subsample that is missing today', async 
   phone.clockOffsetMs = 2 * 24 * 3600_000;
   expect(await getSubsampleNumber([plotIds[0]])).toBe(1);
 });
+
+test.each([
+  { recordedNumbers: [], currentNumber: 1, expectedNumber: 2 },
+  { recordedNumbers: [1, 2, 3], currentNumber: 2, expectedNumber: 4 },
+  { recordedNumbers: [1, 2, 4, 5], currentNumber: 3, expectedNumber: null },
+  { recordedNumbers: [1, 2, 3, 4, 5], currentNumber: 1, expectedNumber: 2 },
+  { recordedNumbers: [1, 2, 3, 4, 5], currentNumber: 5, expectedNumber: null },
+])(
+  'with subsamples $recordedNumbers recorded, the one after $currentNumber is $expectedNumber',
+  async ({ recordedNumbers, currentNumber, expectedNumber }) => {
+    const subject = { trialId, kind: 'measurement', traitId: 'ear-length' };
+    for (const subsampleNumber of recordedNumbers) {
+      await saveEntry({ ...subject, value: 90, subsampleNumber });
+    }
+    const { byPlot } = await phone.organisation.observations.loadObservations(subject);
+    const visit = {
+      trait: openTrial.getTrait(subject.traitId),
+      plotIds,
+      today: getCalendarDay(phone.clock.getTimeMs()),
+    };
+    expect(findNextSubsampleNumber(byPlot, visit, currentNumber)).toBe(expectedNumber);
+  },
+);
 
 test('the sample form still opens on a full disk, without a generated code', async () => {
   phone.disk.isFull = true;

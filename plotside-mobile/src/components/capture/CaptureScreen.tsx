@@ -38,7 +38,7 @@ function renderForm(session: CaptureSession): ReactElement {
 }
 
 export function CaptureScreen({ link }: { link: CaptureLink }): ReactElement {
-  const { trial, getPlot } = useOpenTrial();
+  const { trial, getPlot, getTrait } = useOpenTrial();
   const targetService = useTargetService();
   const context = {
     organisation: useOrganisation(),
@@ -63,18 +63,22 @@ export function CaptureScreen({ link }: { link: CaptureLink }): ReactElement {
   });
 
   const session = query.data;
-  const isTraitMissing =
-    session?.kind === 'measurement' && !session.initialValues.traitId && !session.draftValues;
-  if (session && !isTraitMissing) return renderForm(session);
+  const traitId =
+    session?.kind === 'measurement'
+      ? String(session.draftValues?.traitId ?? session.initialValues.traitId)
+      : null;
+  if (session && (traitId === null || getTrait(traitId))) return renderForm(session);
 
-  const emptyState = isTraitMissing ? 'noTraits' : 'kind' in link ? 'noTarget' : 'noEntry';
+  const { noTarget, noEntry, noTraits, unknownTrait } = captureStrings.emptyStates;
+  const subjectMessage = 'kind' in link ? noTarget : noEntry;
+  const traitMessage = traitId ? unknownTrait : noTraits;
   return (
     <ScreenLayout
       title={'kind' in link ? entryStrings.kinds[link.kind] : trial.name}
       onBack={navigateBack}
     >
       <QueryView query={query}>
-        {() => <MessageView icon={SearchX} {...captureStrings.emptyStates[emptyState]} />}
+        {() => <MessageView icon={SearchX} {...(session ? traitMessage : subjectMessage)} />}
       </QueryView>
     </ScreenLayout>
   );

@@ -1,4 +1,5 @@
 import { getCalendarDay, type Revision, type Trait } from '@plotside/core';
+import { useQuery } from '@tanstack/react-query';
 import { useRef, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -8,14 +9,15 @@ import { useEntryForm } from '../../hooks/useEntryForm';
 import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useAppServices, useOrganisation } from '../../hooks/useServices';
 import { useStickyTrait } from '../../hooks/useStickyTrait';
-import {
-  findNextSubsampleNumber,
-  type CaptureSession,
-} from '../../services/capture/capture-session';
+import type { CaptureSession } from '../../services/capture/capture-session';
 import {
   createMeasurementFormSchema,
   type MeasurementValues,
 } from '../../services/capture/form-schemas';
+import {
+  findNextSubsampleNumber,
+  loadFirstSubsampleNumber,
+} from '../../services/capture/subsample-numbers';
 import { navigateBack } from '../../utils/navigation';
 import { ActionButton } from '../ui/ActionButton';
 import { CaptureLayout } from './CaptureLayout';
@@ -38,29 +40,15 @@ export function MeasurementForm({
   session: CaptureSession<'measurement'>;
 }): ReactElement {
   const { trialId, plotIds, original } = session;
-  const organisation = useOrganisation();
+  const { observations } = useOrganisation();
   const { reportError } = useAppServices();
   const openTrial = useOpenTrial();
   const { selectTrait } = useStickyTrait();
   const today = getCalendarDay(useAdapters().clock.getTimeMs());
   const [openSheet, setOpenSheet] = useState<'trait' | 'missing-reason' | null>(null);
   const previousInputsRef = useRef(new Map<string, string>());
-  // Traits are archived and never deleted.
+  // `CaptureScreen` opens no form for an unknown trait.
   const getTrait = (traitId: string): Trait => openTrial.getTrait(traitId)!;
-
-  function getNextValues({
-    traitId,
-    value,
-    subsampleNumber = 1,
-  }: Revision): MeasurementValues | null {
-    if (value === undefined || subsampleNumber >= getTrait(traitId!).subsampleCount) return null;
-    return {
-      traitId: traitId!,
-      subsampleNumber: subsampleNumber + 1,
-      value: '',
-      missingReason: '',
-    };
-  }
 
   const entryForm = useEntryForm({
     session,
@@ -71,7 +59,17 @@ export function MeasurementForm({
   const { control, getValues, setValue, clearErrors } = entryForm.form;
   const [traitId, subsampleNumber] = useWatch({ control, name: SELECTOR_FIELDS });
   const trait = getTrait(traitId);
-  const isVisitEnding = !original && subsampleNumber >= trait.subsampleCount;
+  const visit = { trait, plotIds, today };
+  const byPlot = useQuery(
+    observations.getObservationsQuery({ trialId, kind: 'measurement', traitId }),
+  ).data?.byPlot;
+  const nextNumber = findNextSubsampleNumber(byPlot, visit, subsampleNumber);
+  const isVisitEnding = !original && nextNumber === null;
+
+  function getNextValues({ value }: Revision): MeasurementValues | null {
+    if (value === undefined || nextNumber === null) return null;
+    return { traitId, subsampleNumber: nextNumber, value: '', missingReason: '' };
+  }
 
   function showSheet(sheet: typeof openSheet): void {
     Keyboard.dismiss();
@@ -84,12 +82,17 @@ export function MeasurementForm({
     const previousInputs = previousInputsRef.current.set(getInputKey(trait), getValues('value'));
     setValue('traitId', nextTrait.id);
     setValue('value', previousInputs.get(getInputKey(nextTrait)) ?? '');
-    setValue('subsampleNumber', 1);
+    const isOriginalTrait = nextTrait.id === original?.revision.traitId;
+    setValue('subsampleNumber', isOriginalTrait ? session.initialValues.subsampleNumber : 1);
     clearErrors();
+    if (isOriginalTrait) return;
     if (!original) selectTrait(nextTrait.id);
-    findNextSubsampleNumber({ organisation, trialId, today }, nextTrait, plotIds).then((number) => {
-      if (getValues('traitId') === nextTrait.id) setValue('subsampleNumber', number);
-    }, reportError);
+    loadFirstSubsampleNumber(observations, trialId, { ...visit, trait: nextTrait }).then(
+      (number) => {
+        if (getValues('traitId') === nextTrait.id) setValue('subsampleNumber', number);
+      },
+      reportError,
+    );
   }
 
   function saveMissingReason(reason: string): void {
@@ -128,9 +131,8 @@ export function MeasurementForm({
       <TraitCard trait={trait} onPress={() => showSheet('trait')}>
         {!original && (
           <TodayValues
-            trait={trait}
-            plotIds={plotIds}
-            today={today}
+            {...visit}
+            byPlot={byPlot}
             subsampleNumber={subsampleNumber}
             onSelectSubsample={(number) => setValue('subsampleNumber', number)}
           />

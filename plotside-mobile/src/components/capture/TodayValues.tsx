@@ -1,22 +1,24 @@
-import { getRoundStartAt, summarisePlot, type Observation, type Trait } from '@plotside/core';
-import { useQuery } from '@tanstack/react-query';
+import {
+  getRoundStartAt,
+  summarisePlot,
+  type Observation,
+  type ObservationsByPlot,
+  type Trait,
+} from '@plotside/core';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { captureStrings } from '../../constants/strings/capture';
 import { entryStrings } from '../../constants/strings/entries';
 import { CONTROL_MAX_FONT_SCALE } from '../../constants/typography';
-import { useOpenTrial } from '../../hooks/useOpenTrial';
-import { useOrganisation } from '../../hooks/useServices';
+import type { MeasurementVisit } from '../../services/capture/subsample-numbers';
 import { formatTraitValue } from '../../utils/entry-text';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 const MAX_VISIBLE_SLOT_COUNT = 5;
 
-interface TodayValuesProps {
-  trait: Trait;
-  plotIds: readonly string[];
-  today: string;
+interface TodayValuesProps extends MeasurementVisit {
+  byPlot: ObservationsByPlot | undefined;
   subsampleNumber: number;
   onSelectSubsample(subsampleNumber: number): void;
 }
@@ -42,16 +44,10 @@ export function TodayValues({
   trait,
   plotIds,
   today,
+  byPlot,
   subsampleNumber,
   onSelectSubsample,
 }: TodayValuesProps): ReactElement | null {
-  const subject = {
-    trialId: useOpenTrial().trial.id,
-    kind: 'measurement',
-    traitId: trait.id,
-  } as const;
-  const byPlot = useQuery(useOrganisation().observations.getObservationsQuery(subject)).data
-    ?.byPlot;
   const sharedObservations = byPlot
     ?.get(plotIds[0]!)
     ?.filter(({ entryId }) =>

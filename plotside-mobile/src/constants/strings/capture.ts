@@ -59,6 +59,10 @@ export const captureStrings = {
       title: 'This entry can’t be edited',
       reason: 'It was deleted, or it belongs to another recorder.',
     },
+    unknownTrait: {
+      title: 'This trait isn’t on this phone yet',
+      reason: 'Try again once the phone has synced.',
+    },
     noTraits: {
       title: 'This trial has no traits',
       reason: 'Add them to its protocol in the desktop tool. Notes, photos and samples still work.',
@@ -78,7 +82,6 @@ export const captureStrings = {
   noTraitMatchTitle: 'No trait matches',
   noTraitMatchReason: 'Traits come from the trial’s protocol. Check the spelling.',
   describeTrait,
-  formatExpectedRange,
   formatOutOfRange: (trait: RangeBounds): string =>
     `Outside expected range (${formatExpectedRange(trait)})`,
   value: 'Value',

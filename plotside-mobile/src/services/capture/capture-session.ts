@@ -1,10 +1,4 @@
-import {
-  getRoundStartAt,
-  summarisePlot,
-  type EntryKind,
-  type Revision,
-  type Trait,
-} from '@plotside/core';
+import type { EntryKind, Revision, Trait } from '@plotside/core';
 import type { z } from 'zod';
 import type { Draft } from '../entries/draft.service';
 import type { HistoryEntry } from '../entries/entry.service';
@@ -15,6 +9,7 @@ import type {
   photoFormSchema,
   sampleFormSchema,
 } from './form-schemas';
+import { loadFirstSubsampleNumber } from './subsample-numbers';
 
 interface FormValuesByKind {
   note: z.input<typeof noteFormSchema>;
@@ -50,31 +45,9 @@ export interface CaptureContext {
   today: string;
 }
 
-/** The first subsample that one of `plotIds` lacks today, or 1 if they have them all. */
-export async function findNextSubsampleNumber(
-  { organisation, trialId, today }: Pick<CaptureContext, 'organisation' | 'trialId' | 'today'>,
-  trait: Trait,
-  plotIds: readonly string[],
-): Promise<number> {
-  const { byPlot } = await organisation.observations.loadObservations({
-    trialId,
-    kind: 'measurement',
-    traitId: trait.id,
-  });
-  const dayStartAt = getRoundStartAt(today);
-  const summaries = plotIds.map((plotId) => summarisePlot(trait, byPlot.get(plotId), dayStartAt));
-  for (let number = 1; number <= trait.subsampleCount; number += 1) {
-    const isRecorded = summaries.every(({ observations }) =>
-      observations.some(({ subsampleNumber }) => subsampleNumber === number),
-    );
-    if (!isRecorded) return number;
-  }
-  return 1;
-}
-
-/** A new form on the plots of a draft of its kind resumes that draft. */
+/** A new form on the plots of a draft of its kind and trait resumes that draft. */
 async function resolveSubject(
-  { organisation: { drafts, entries }, trialId, recorderId }: CaptureContext,
+  { organisation: { drafts, entries }, trialId, recorderId, stickyTrait }: CaptureContext,
   request: CaptureRequest,
 ): Promise<CaptureSubject | null> {
   const trialDrafts = drafts.store.getState().drafts.filter((draft) => draft.trialId === trialId);
@@ -85,6 +58,7 @@ async function resolveSubject(
       (candidate) =>
         candidate.baseRevision === 0 &&
         candidate.kind === request.kind &&
+        (request.kind !== 'measurement' || candidate.values.traitId === stickyTrait?.id) &&
         candidate.plotIds.length === plotIds.size &&
         candidate.plotIds.every((plotId) => plotIds.has(plotId)),
     );
@@ -97,20 +71,21 @@ async function resolveSubject(
   const revision = original?.revision;
   const isEditable =
     revision?.recorderId === recorderId && revision.trialId === trialId && !revision.deleted;
-  const source = isEditable ? revision : draft;
-  if (!source) return null;
+  const source = revision ?? draft;
+  // A draft stays editable after another phone deletes its entry, and saving it restores the entry.
+  if (!source || !(isEditable || draft)) return null;
   const { kind, plotIds } = source;
   return { entryId, trialId, kind, plotIds, original, draftValues: draft?.values };
 }
 
 async function createMeasurementValues(
-  context: CaptureContext,
+  { organisation, trialId, stickyTrait, today }: CaptureContext,
   plotIds: readonly string[],
   revision: Revision | undefined,
 ): Promise<MeasurementValues> {
-  const trait = revision ? null : context.stickyTrait;
+  const trait = revision ? null : stickyTrait;
   const subsampleNumber = trait
-    ? await findNextSubsampleNumber(context, trait, plotIds)
+    ? await loadFirstSubsampleNumber(organisation.observations, trialId, { trait, plotIds, today })
     : revision?.subsampleNumber;
   return {
     traitId: trait?.id ?? revision?.traitId ?? '',
@@ -118,6 +93,30 @@ async function createMeasurementValues(
     value: String(revision?.value ?? ''),
     missingReason: revision?.missingReason ?? '',
   };
+}
+
+async function createSampleValues(
+  { drafts, samples }: OrganisationServices,
+  subject: CaptureSubject,
+): Promise<FormValuesByKind['sample']> {
+  const sample = subject.original?.revision.sample;
+  if (sample) return { ...sample, labRequest: sample.labRequest ?? '' };
+  const defaultValues = {
+    sampleCode: '',
+    sampleType: samples.getLastSampleType(),
+    labRequest: '',
+    status: 'collected',
+  } as const;
+  if (subject.draftValues) return defaultValues;
+  try {
+    const values = { ...defaultValues, sampleCode: await samples.generateSampleCode() };
+    // The code may be written on a bag, so it has to survive the lock even in an untouched form.
+    await drafts.saveDraft({ ...subject, values });
+    return values;
+  } catch {
+    // The recorder can still type or scan a code, and a failed save gives the reason.
+    return defaultValues;
+  }
 }
 
 /** Yields null if there is no plot to record on, or no entry that the recorder may edit. */
@@ -129,7 +128,6 @@ export async function loadCaptureSession(
   if (!subject) return null;
   const { kind, plotIds } = subject;
   const revision = subject.original?.revision;
-  const { samples } = context.organisation;
   switch (kind) {
     case 'measurement':
       return {
@@ -137,19 +135,12 @@ export async function loadCaptureSession(
         kind,
         initialValues: await createMeasurementValues(context, plotIds, revision),
       };
-    case 'sample': {
-      const sample = revision?.sample ?? {
-        // Generating a code is a write. If it fails, the recorder can still type or scan one.
-        sampleCode: subject.draftValues ? '' : await samples.generateSampleCode().catch(() => ''),
-        sampleType: samples.getLastSampleType(),
-        status: 'collected',
-      };
+    case 'sample':
       return {
         ...subject,
         kind,
-        initialValues: { ...sample, labRequest: sample.labRequest ?? '' },
+        initialValues: await createSampleValues(context.organisation, subject),
       };
-    }
     default:
       return { ...subject, kind, initialValues: { text: revision?.text ?? '' } };
   }
