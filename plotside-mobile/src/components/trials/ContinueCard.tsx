@@ -27,11 +27,15 @@ function ContinueRow({ trialId, plotIds, ...rowProps }: ContinueRowProps): React
   return <ListRow {...rowProps} subtitle={[plotsText, trial?.name].filter(Boolean).join(' · ')} />;
 }
 
-/** Returns the recorder to each of their drafts or, without any, to their last plot. */
+/** Returns the recorder to each of their drafts, and to their last plot unless its trial is archived. */
 export function ContinueCard(): ReactElement | null {
-  const drafts = useStore(useOrganisation().drafts.store, (state) => state.drafts);
+  const organisation = useOrganisation();
+  const drafts = useStore(organisation.drafts.store, (state) => state.drafts);
   const [lastVisit] = usePreference(getLastVisitPreference(useRecorder().id));
-  if (!lastVisit && drafts.length === 0) return null;
+  const isTrialActive = useStore(organisation.trials.store, ({ trials }) =>
+    trials.some(({ id, archived }) => id === lastVisit?.trialId && !archived),
+  );
+  if (!isTrialActive && drafts.length === 0) return null;
   return (
     <RowGroup>
       {drafts.map(({ entryId, trialId, plotIds, kind }) => (
@@ -45,7 +49,7 @@ export function ContinueCard(): ReactElement | null {
           onPress={() => openCapture(trialId, { entryId })}
         />
       ))}
-      {lastVisit && drafts.length === 0 && (
+      {lastVisit && isTrialActive && (
         <ContinueRow
           icon={Footprints}
           title={trialStrings.continueVisit}
