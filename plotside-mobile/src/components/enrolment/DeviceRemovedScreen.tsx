@@ -4,6 +4,7 @@ import { commonStrings } from '../../constants/strings/common';
 import { enrolmentStrings } from '../../constants/strings/enrolment';
 import { useAppServices, useOrganisation } from '../../hooks/useServices';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { getUnsentCount } from '../../services/sync/sync-status';
 import { UnsentEntryList } from '../sync/UnsentEntryList';
 import { ActionButton } from '../ui/ActionButton';
 import { MessageView } from '../ui/MessageView';
@@ -12,7 +13,7 @@ import { ScreenLayout } from '../ui/ScreenLayout';
 export function DeviceRemovedScreen(): ReactElement {
   const { enrolment } = useAppServices();
   const { device } = useOrganisation();
-  const unsentCount = useSyncStatus((status) => status.waitingCount + status.failedCount);
+  const unsentCount = useSyncStatus(getUnsentCount);
   return (
     <ScreenLayout
       title={commonStrings.appName}

@@ -2,8 +2,11 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { syncStrings } from '../../constants/strings/sync';
 import { useOrganisation } from '../../hooks/useServices';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { getUnsentCount } from '../../services/sync/sync-status';
 import { QueryView } from '../ui/QueryView';
 import { RowList } from '../ui/RowList';
+import { RowSkeletons } from '../ui/RowSkeletons';
 import { SectionLabel } from '../ui/SectionLabel';
 import { UnsentEntryRow } from './UnsentEntryRow';
 
@@ -15,6 +18,8 @@ interface UnsentEntryListProps {
 export function UnsentEntryList({ header, empty }: UnsentEntryListProps): ReactElement {
   const query = useInfiniteQuery(useOrganisation().sync.unsentEntriesQuery);
   const entries = query.data?.pages.flatMap((page) => page.entries) ?? [];
+  // The query yields its cached result while it refetches; the count is always current.
+  const unsentCount = useSyncStatus(getUnsentCount);
   return (
     <RowList
       items={entries}
@@ -27,7 +32,9 @@ export function UnsentEntryList({ header, empty }: UnsentEntryListProps): ReactE
           {entries.length > 0 && <SectionLabel>{syncStrings.unsentSection}</SectionLabel>}
         </>
       }
-      empty={<QueryView query={query}>{() => empty}</QueryView>}
+      empty={
+        <QueryView query={query}>{() => (unsentCount === 0 ? empty : <RowSkeletons />)}</QueryView>
+      }
     />
   );
 }

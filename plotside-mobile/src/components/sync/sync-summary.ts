@@ -5,7 +5,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { syncStrings } from '../../constants/strings/sync';
 import type { Tone } from '../../constants/tones';
-import type { SyncStatus } from '../../services/sync/sync-status';
+import { getUnsentCount, type SyncStatus } from '../../services/sync/sync-status';
 
 export interface SyncSummary {
   icon: LucideIcon;
@@ -36,7 +36,7 @@ export function summariseSyncStatus(status: SyncStatus): SyncSummary {
     connectionProblem,
     failedCount > 0 && syncStrings.formatFailed(failedCount),
     waitingCount > 0 && syncStrings.formatWaiting(waitingCount),
-    failedCount + waitingCount === 0 && syncStrings.allSent,
+    getUnsentCount(status) === 0 && syncStrings.allSent,
   ]
     .filter(Boolean)
     .join(' · ');

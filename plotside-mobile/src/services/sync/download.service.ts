@@ -10,7 +10,7 @@ import type { RecorderService } from '../device/recorder.service';
 import { invalidateEntryQueries } from '../query-client';
 import type { OrganisationContext } from '../service-context';
 import type { TrialService } from '../trial.service';
-import { canSync } from './sync-status';
+import { canSync, getUnsentCount } from './sync-status';
 import type { UploadDependencies } from './upload.service';
 
 const MAX_CLOCK_SKEW_MS = 5 * 60_000;
@@ -59,11 +59,10 @@ export async function downloadChanges(
     for (;;) {
       const { trialCursor: since, serverEpoch } = (await database.read(selectDeviceState))!;
       if (!canSync(status)) return 'aborted';
-      const { waitingCount, failedCount } = status.getState();
       const startedAtMs = clock.getMonotonicMs();
       const result = await api.fetchTrials(device.token, {
         since,
-        unsentEntryCount: waitingCount + failedCount,
+        unsentEntryCount: getUnsentCount(status.getState()),
       });
       if (!result.isOk) return result.failure ?? 'aborted';
       const { data: page, dateHeader } = result;

@@ -51,3 +51,7 @@ export function canSync(status: SyncStatusStore): boolean {
   const { isOnline, isDeviceRemoved } = status.getState();
   return isOnline && !isDeviceRemoved;
 }
+
+export function getUnsentCount({ waitingCount, failedCount }: SyncStatus): number {
+  return waitingCount + failedCount;
+}
