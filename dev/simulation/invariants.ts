@@ -35,8 +35,21 @@ async function assertSavesStoredOnce({ admin, ledger, eventCounts }: Simulation)
     const [mediaId] = storedRevisions[0]!.mediaIds;
     assert.deepEqual(
       mediaId && (await admin.getMedia(mediaId)),
-      ledger.photos.get(entryId),
+      ledger.photos.get(entryId)?.bytes,
       `Entry ${entryId} has other photo bytes`,
+    );
+  }
+}
+
+/** A rejected save, or the second of a double tap, must not reach the server. */
+function assertNoUnexpectedRevision({ ledger }: Simulation): void {
+  const unconfirmedRevisions = [...ledger.storedRevisions].filter(
+    ([key]) => !ledger.confirmedSaves.has(key),
+  );
+  for (const [entryId, revisions] of groupItems(unconfirmedRevisions, ([, { id }]) => id)) {
+    assert(
+      revisions.length <= (ledger.unsettledCounts.get(entryId) ?? 0),
+      `The server stored a revision that no recorder saved: ${revisions[0]![0]}`,
     );
   }
 }
@@ -113,5 +126,6 @@ export async function assertFinalState(simulation: Simulation): Promise<void> {
     assert.deepEqual({ waitingCount, failedCount }, { waitingCount: 0, failedCount: 0 });
   }
   await assertSavesStoredOnce(simulation);
+  assertNoUnexpectedRevision(simulation);
   await assertPhonesAgree(simulation);
 }

@@ -8,9 +8,14 @@ import type { HeadlessPhone } from '../headless/phone.ts';
 export interface Ledger {
   /** By content key. `phones` has several members if they confirmed the same change. */
   confirmedSaves: Map<string, { revision: Revision; phones: Set<HeadlessPhone> }>;
-  /** The camera's bytes, by entry id. */
-  photos: Map<string, Uint8Array>;
+  /** What the camera took, where and for whom, by entry id. */
+  photos: Map<string, { bytes: Uint8Array; plotIds: string[]; recorderId: string }>;
+  /** Each revision that the server answered as stored, by content key. */
+  storedRevisions: Map<string, Revision>;
+  /** Per entry, the saves that the app's death left neither confirmed nor rejected. */
+  unsettledCounts: Map<string, number>;
   recordAttempt(phone: HeadlessPhone, entryId: string): void;
+  recordSettlement(entryId: string): void;
   recordConfirmation(phone: HeadlessPhone, revision: Revision): void;
   recordExchange(request: HeadlessRequest, response: BackendResponse): void;
   assertStored(revision: Revision): void;
@@ -24,17 +29,24 @@ export function getContentKey(revision: Revision): string {
 
 export function createLedger(): Ledger {
   const confirmedSaves: Ledger['confirmedSaves'] = new Map();
-  /** The content key and the entry id of each revision that the server has stored. */
-  const storedKeys = new Set<string>();
-  /** Per entry, the key that must be stored before the phone may count the entry as sent. */
+  const unsettledCounts = new Map<string, number>();
+  const storedRevisions = new Map<string, Revision>();
+  const storedEntryIds = new Set<string>();
+  /** Per entry, the content key or else entry id that must be stored before it counts as sent. */
   const requiredKeys = new Map<HeadlessPhone, Map<string, string>>();
 
   return {
     confirmedSaves,
     photos: new Map(),
+    storedRevisions,
+    unsettledCounts,
     recordAttempt: (phone, entryId) => {
       const keys = requiredKeys.get(phone) ?? new Map<string, string>();
       requiredKeys.set(phone, keys.set(entryId, keys.get(entryId) ?? entryId));
+      unsettledCounts.set(entryId, (unsettledCounts.get(entryId) ?? 0) + 1);
+    },
+    recordSettlement: (entryId) => {
+      unsettledCounts.set(entryId, unsettledCounts.get(entryId)! - 1);
     },
     recordConfirmation: (phone, revision) => {
       const key = getContentKey(revision);
@@ -49,17 +61,20 @@ export function createLedger(): Ledger {
       const revisions: Revision[] = results ? payload.entries : [payload];
       revisions.forEach((revision, index) => {
         if (results?.[index]!.status === 'rejected') return;
-        storedKeys.add(revision.id).add(getContentKey(revision));
+        storedRevisions.set(getContentKey(revision), revision);
+        storedEntryIds.add(revision.id);
       });
     },
     assertStored: (revision) =>
       assert(
-        storedKeys.has(getContentKey(revision)),
+        storedRevisions.has(getContentKey(revision)),
         `Entry ${revision.id} is shown as sent before the server stored it`,
       ),
     assertSentCount: (phone, sentCount) => {
       const keys = [...(requiredKeys.get(phone)?.values() ?? [])];
-      const storedCount = keys.filter((key) => storedKeys.has(key)).length;
+      const storedCount = keys.filter(
+        (key) => storedRevisions.has(key) || storedEntryIds.has(key),
+      ).length;
       assert(
         sentCount <= storedCount,
         `sentCount is ${sentCount}, but the server has stored ${storedCount} entries`,

@@ -1,13 +1,12 @@
-import assert from 'node:assert/strict';
-import { formatTimestamp, type EntryValue, type Revision, type Trait } from '@plotside/core';
-import {
-  getChangedEntryId,
-  type EntryChange,
-  type EntryEdit,
-  type NewEntry,
-  type SavedChange,
+import type { EntryValue, Revision, Trait } from '@plotside/core';
+import type {
+  EntryChange,
+  EntryEdit,
+  NewEntry,
+  SavedChange,
 } from '@plotside/mobile/src/services/entries/revision-builder';
 import type { HeadlessPhone } from '../headless/phone.ts';
+import { createCheckedWriter } from './checked-writer.ts';
 import { drawEvent, type Simulation } from './simulation-state.ts';
 
 /** Performs one action of the recorder who is signed in on `phone`. */
@@ -18,6 +17,7 @@ export async function performRecorderAction(
   const { random, ledger } = simulation;
   const { trials, entries, drafts, photos, samples, observations, session, sync } =
     phone.organisation;
+  const { saveChanges, undoChanges } = createCheckedWriter(simulation, phone);
   const trialId = random.drawItem(trials.store.getState().trials).id;
   const { plots, traits, getTrait } = await trials.openTrial(trialId);
 
@@ -30,42 +30,6 @@ export async function performRecorderAction(
     if (type === 'numeric') return random.drawInteger(-100, 1_500) / 10;
     if (type === 'date') return `2026-06-${random.drawInteger(10, 30)}`;
     return categories ? random.drawItem(categories) : drawText();
-  }
-
-  function confirmChanges(savedChanges: SavedChange[]): SavedChange[] {
-    for (const { revision, previous } of savedChanges) {
-      if (revision !== previous) ledger.recordConfirmation(phone, revision);
-    }
-    return savedChanges;
-  }
-
-  /** Checks each result against the recorder's input, so that the ledger holds that input. */
-  async function saveChanges(changes: EntryChange[]): Promise<SavedChange[]> {
-    const { id: recorderId, displayName: recorderName } = session.requireRecorder();
-    const stamp = {
-      recorderId,
-      recorderName,
-      recordedAt: formatTimestamp(phone.clock.getTimeMs()),
-    };
-    for (const change of changes) ledger.recordAttempt(phone, getChangedEntryId(change));
-    const saving = entries.applyChanges(changes).then(confirmChanges);
-    const isDoubleTap = changes.every(({ type }) => type === 'create') && random.drawBoolean(0.1);
-    const [savedChanges] = await Promise.all([
-      saving,
-      isDoubleTap && entries.applyChanges(changes),
-    ]);
-    changes.forEach((change, index) => {
-      const { revision, previous } = savedChanges[index]!;
-      const expected =
-        change.type === 'create'
-          ? { ...change.entry, ...stamp }
-          : {
-              ...(change.type === 'edit' ? change.edit : { deleted: true }),
-              recordedAt: previous!.recordedAt,
-            };
-      assert.deepEqual(revision, { ...revision, ...expected });
-    });
-    return savedChanges;
   }
 
   function createEntry(fields: Partial<NewEntry> & Pick<NewEntry, 'kind'>): Promise<SavedChange[]> {
@@ -100,18 +64,14 @@ export async function performRecorderAction(
 
   async function takePhoto(isKilled: boolean): Promise<void> {
     const entryId = entries.createEntryId();
-    phone.media.onCapture = (photo) => {
-      ledger.photos.set(entryId, photo);
+    const plotIds = drawPlotIds();
+    const recorderId = session.requireRecorder().id;
+    phone.media.onCapture = (bytes) => {
+      ledger.photos.set(entryId, { bytes, plotIds, recorderId });
       if (isKilled) phone.process.kill();
       return true;
     };
-    await photos.capturePhoto({
-      entryId,
-      trialId,
-      plotIds: drawPlotIds(),
-      kind: 'photo',
-      values: {},
-    });
+    await photos.capturePhoto({ entryId, trialId, plotIds, kind: 'photo', values: {} });
     await finishDraft();
   }
 
@@ -161,13 +121,7 @@ export async function performRecorderAction(
           edit: { plotIds: drawPlotIds() },
         })),
     ],
-    undo: [
-      2,
-      async () =>
-        confirmChanges(
-          await entries.undoChanges(await random.drawItem([saveMeasurement, editEntry])()),
-        ),
-    ],
+    undo: [2, async () => undoChanges(await random.drawItem([saveMeasurement, editEntry])())],
     'retry now': [1, sync.retryNow],
     'recorder switched': [1, async () => session.lock()],
   })();

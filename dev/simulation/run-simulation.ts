@@ -1,4 +1,5 @@
 import { MAX_RETRY_DELAY_MS } from '@plotside/core';
+import { getUnsentCount } from '@plotside/mobile/src/services/sync/sync-status';
 import { createHeadlessEnvironment, type EnvironmentOptions } from '../headless/environment.ts';
 import type { HeadlessPhone } from '../headless/phone.ts';
 import { clearPhoneFaults, createFaultyNetwork, injectPhoneFault } from './faults.ts';
@@ -13,16 +14,10 @@ const FAULT_PHASE_DURATION_MS = 150_000;
 /** Longer than a request's timeout plus the interval between downloads. */
 const SYNC_ROUND_MS = 95_000;
 
-export interface SimulationResult {
-  confirmedSaveCount: number;
-  eventCounts: ReadonlyMap<string, number>;
-}
-
 function hasEmptyQueue({ services, process }: HeadlessPhone): boolean {
   const { level, organisation } = services.accessStore.getState();
   if (!process.isAlive() || !organisation || level === 'removed') return false;
-  const { waitingCount, failedCount } = organisation.sync.store.getState();
-  return waitingCount + failedCount === 0;
+  return getUnsentCount(organisation.sync.store.getState()) === 0;
 }
 
 async function runFaultPhase(simulation: Simulation): Promise<void> {
@@ -70,7 +65,7 @@ async function runRecoveryPhase(simulation: Simulation): Promise<void> {
 export async function runSimulation(
   seed: number,
   api?: EnvironmentOptions['api'],
-): Promise<SimulationResult> {
+): Promise<{ confirmedSaveCount: number }> {
   const environment = await createHeadlessEnvironment({ seed, api });
   const simulation: Simulation = {
     ...environment,
@@ -87,10 +82,7 @@ export async function runSimulation(
     await runRecoveryPhase(simulation);
     if (simulation.errors.length > 0) throw simulation.errors[0];
     await assertFinalState(simulation);
-    return {
-      confirmedSaveCount: simulation.ledger.confirmedSaves.size,
-      eventCounts: simulation.eventCounts,
-    };
+    return { confirmedSaveCount: simulation.ledger.confirmedSaves.size };
   } catch (error) {
     const message = `Seed ${seed} failed. Repeat it with: SEED=${seed} npm run test:simulation`;
     throw new Error(message, { cause: simulation.errors[0] ?? error });
