@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { createTrialInput } from '../../seed/trials.ts';
 import { CapturePage } from './pages/capture-page.ts';
 import { EMPTY_TRIAL, expect, test } from './support/capture-fixtures.ts';
 
@@ -208,4 +209,32 @@ test('dates, scanned text and missing reasons are saved, and a score a week late
     { labels: ['102'], traitId: 'off-types', missingReason: 'Animal damage' },
   ]);
   expect(entries[2].value).toBeUndefined();
+});
+
+test('editing a value whose trait the phone lacks says so, and an archived trial offers no Continue', async ({
+  phone,
+  capture,
+  plotDetail,
+  organisation,
+}) => {
+  await capture.openForm('101', 'Measure');
+  await capture.saveNumber('64');
+  await plotDetail.openPlot('101');
+  await phone.page.route('**/sync/trials?*', async (route) => {
+    const response = await route.fetch();
+    const page = await response.json();
+    const traits = page.traits.filter(({ id }) => id !== 'height');
+    await route.fulfill({ response, json: { ...page, traits } });
+  });
+  const archivedTrial = { ...createTrialInput(EMPTY_TRIAL), archived: true };
+  await organisation.admin.publishTrial(EMPTY_TRIAL.id, archivedTrial);
+  await phone.suspendApp();
+
+  await plotDetail.chooseAction('Measurement: 64', 'Edit');
+  await phone.expectText('This trait isn’t on this phone yet');
+  await phone.restart();
+  await phone.unlock();
+  await phone.expectText('No trials yet');
+  await expect(phone.getButton(/^Continue/)).toBeHidden();
+  await phone.page.unrouteAll({ behavior: 'wait' });
 });

@@ -1,6 +1,6 @@
 import { SEED_TRIALS } from '../../seed/trials.ts';
 import { HOLDER } from './pages/phone.ts';
-import { expect, test } from './support/capture-fixtures.ts';
+import { EMPTY_TRIAL, expect, test } from './support/capture-fixtures.ts';
 
 test('a refused entry fails with the server’s reason until "Retry now"', async ({
   phone,
@@ -32,6 +32,31 @@ test('a refused entry fails with the server’s reason until "Retry now"', async
   await phone.expectText(/^Last synced /);
   await phone.checkScreen('sync-sent');
   await expectServerEntries([{ labels: ['101'], value: 64 }]);
+});
+
+test('reopening Sync status never says that nothing is waiting while an entry is', async ({
+  phone,
+  capture,
+}) => {
+  await phone.setAirplaneMode(true);
+  await phone.tapButton('Back');
+  await phone.openSyncStatus();
+  await phone.expectText('Nothing waiting');
+  await phone.tapButton('Back');
+  await phone.openTrial(EMPTY_TRIAL.id);
+  await capture.openForm('101', 'Measure');
+  await capture.saveNumber('64');
+  await phone.tapButton('Back');
+
+  const renderedTexts = await phone.screen.evaluateHandle((screen) => {
+    const texts = [];
+    const observer = new MutationObserver(() => texts.push(screen.textContent));
+    observer.observe(screen, { subtree: true, childList: true });
+    return texts;
+  });
+  await phone.openSyncStatus();
+  await phone.expectText('Waiting for signal');
+  expect((await renderedTexts.jsonValue()).join()).not.toContain('Nothing waiting');
 });
 
 test('a revoked phone keeps its unsent entries and sends them after "Enrol again"', async ({
