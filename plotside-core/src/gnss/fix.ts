@@ -9,8 +9,9 @@ export interface Fix {
   ageMs: number;
 }
 
+/** A fix of unknown age is stale. */
 export function isFixStale(fix: Pick<Fix, 'ageMs'>): boolean {
-  return fix.ageMs > MAX_FIX_AGE_MS;
+  return Number.isNaN(fix.ageMs) || fix.ageMs > MAX_FIX_AGE_MS;
 }
 
 /** Location providers report an unknown accuracy as null, 0 or a negative number. */

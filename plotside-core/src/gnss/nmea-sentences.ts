@@ -23,6 +23,9 @@ export interface AccuracySentence {
   accuracyM: number;
 }
 
+const GGA_FIELD_COUNT = 15;
+/** Without the correction age and the station id. */
+const MIN_GGA_FIELD_COUNT = 13;
 const GGA_QUALITY_INDEX = 6;
 const PUBX_TIME_INDEX = 2;
 const PUBX_HORIZONTAL_ACCURACY_INDEX = 9;
@@ -50,12 +53,17 @@ function parseStandardSentence(sentence: string): NMEA | null {
   }
 }
 
-function parseGga(fields: string[]): GgaSentence | null {
+function parseGga(sentence: string): GgaSentence | null {
+  const [payload = '', checksum] = sentence.split('*');
+  const fields = payload.split(',');
   const fixQuality = Number(fields[GGA_QUALITY_INDEX]);
-  // `GPS.Parse` throws on a quality above 8, so it receives an empty one.
-  const gga = parseStandardSentence(
-    fields.map((field, index) => (index === GGA_QUALITY_INDEX ? '' : field)).join(),
+  // `GPS.Parse` throws on a quality above 8, so it receives an empty one. It also misreads a
+  // sentence that omits its last fields, so those are filled in.
+  const paddedFields = Array.from({ length: GGA_FIELD_COUNT }, (_, index) =>
+    index === GGA_QUALITY_INDEX ? '' : (fields[index] ?? ''),
   );
+  const isComplete = fields.length >= MIN_GGA_FIELD_COUNT && fields.length <= GGA_FIELD_COUNT;
+  const gga = isComplete ? parseStandardSentence(`${paddedFields.join()}*${checksum}`) : null;
   if (gga?.type !== 'GGA' || !Number.isInteger(fixQuality)) return null;
   const { lat, lon } = gga;
   const isWellFormed = COORDINATES_PATTERN.test(fields.slice(2, GGA_QUALITY_INDEX).join());
@@ -88,7 +96,7 @@ function createAccuracySentence(
 export function parseNmeaSentence(sentence: string): GgaSentence | AccuracySentence | null {
   const standardType = sentence.slice(3, 7);
   const getField = (index: number): string | undefined => sentence.split(',')[index];
-  if (standardType === 'GGA,') return parseGga(sentence.split(','));
+  if (standardType === 'GGA,') return parseGga(sentence);
   if (standardType === 'GST,') {
     return createAccuracySentence('GST', parseGstAccuracyM(sentence), getField(1));
   }

@@ -34,6 +34,7 @@ describe('proposePlot', () => {
     [{ accuracyM: -1 }, 'unknown-accuracy'],
     [{ ageMs: 10_000 }, '101'],
     [{ ageMs: 10_001 }, 'stale'],
+    [{ ageMs: NaN }, 'stale'],
   ])('answers a fix with %j inside a 2 m plot with %s', (fields, expected) => {
     expect(proposeAt([1, 3], fields)).toBe(expected);
   });

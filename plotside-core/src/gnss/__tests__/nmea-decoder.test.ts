@@ -30,6 +30,14 @@ describe('GGA decoding', () => {
     ]);
   });
 
+  it.each([
+    [',1.5', 1.5],
+    ['', null],
+  ])('reads a sentence that ends with "%s" and no station id', (tail, correctionAgeS) => {
+    const sentence = buildSentence(`GNGGA,120000,5230.0,N,00115.0,W,4,18,0.8,84,M,46,M${tail}`);
+    expect(decodeSentences(sentence)).toMatchObject([{ lat: 52.5, correctionAgeS }]);
+  });
+
   it('treats quality 9 (SBAS) as a fix', () => {
     expect(decodeSentences(buildGga({ quality: 9 }))).toMatchObject([{ fixQuality: 9, lat: 52.5 }]);
   });
