@@ -71,8 +71,8 @@ export function computePathLengthM(waypoints: readonly Waypoint[]): number {
 }
 
 /**
- * Orders `waypoints` along `direction`. Their numbers decide instead if that path is shorter, as it
- * is round a curve or over blocks that lie side by side.
+ * Orders `waypoints` along `direction`. Their numbers decide instead if that path is no longer:
+ * round a curve, over blocks that lie side by side, or where plots coincide.
  */
 export function sortOnGround<Item extends Waypoint>(
   waypoints: readonly Item[],
@@ -100,7 +100,7 @@ export function sortOnGround<Item extends Waypoint>(
     return groundOrder;
   }
   const numberOrder = [...groundOrder].sort(compareNumbers);
-  return computePathLengthM(numberOrder) < computePathLengthM(groundOrder)
+  return computePathLengthM(numberOrder) <= computePathLengthM(groundOrder)
     ? numberOrder
     : groundOrder;
 }

@@ -17,16 +17,22 @@ export interface WalkingOrderOptions {
   isPassOrderReversed?: boolean;
 }
 
+export interface WalkingPlan {
+  passes: Plot[][];
+  /** The options without defaults, which would change when plots are added to the layout. */
+  options: WalkingOrderOptions;
+}
+
 /**
  * Splits the plots that are not archived into passes, in walking order; the recorder turns between
  * two passes. A start in mid-pass splits that pass, and its remainder comes last.
  */
-export function computeWalkingPasses(
+export function computeWalkingPlan(
   plots: readonly Plot[],
   options: WalkingOrderOptions,
-): Plot[][] {
+): WalkingPlan {
   const activePlots = plots.filter((plot) => !plot.archived);
-  if (activePlots.length === 0) return [];
+  if (activePlots.length === 0) return { passes: [], options };
   const passes = arrangePasses(activePlots, options.axis);
   const isStartPlot = (plot: Plot): boolean => plot.id === options.startPlotId;
   const startPass = options.startPlotId ? passes.find((pass) => pass.some(isStartPlot)) : undefined;
@@ -41,15 +47,25 @@ export function computeWalkingPasses(
     const isReturnPass = options.isSerpentine && (index - startPassIndex) % 2 !== 0;
     if (isReturnPass !== isFirstPassReversed) pass.reverse();
   });
-  if (!startPass) return passes;
+  const startPlotId = startPass ? options.startPlotId : passes[0]![0]!.id;
+  const resolvedOptions = { ...options, startPlotId, isPassOrderReversed, isFirstPassReversed };
+  if (!startPass) return { passes, options: resolvedOptions };
 
   const startPlotIndex = startPass.findIndex(isStartPlot);
-  return [
+  const rotatedPasses = [
     startPass.slice(startPlotIndex),
     ...passes.slice(startPassIndex + 1),
     ...passes.slice(0, startPassIndex),
     startPass.slice(0, startPlotIndex),
   ].filter((pass) => pass.length > 0);
+  return { passes: rotatedPasses, options: resolvedOptions };
+}
+
+export function computeWalkingPasses(
+  plots: readonly Plot[],
+  options: WalkingOrderOptions,
+): Plot[][] {
+  return computeWalkingPlan(plots, options).passes;
 }
 
 /** Every plot that is not archived, exactly once, in walking order. */

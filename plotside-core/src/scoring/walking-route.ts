@@ -7,12 +7,13 @@ import {
 } from '../geometry/index.ts';
 import {
   computeWalkingOrder,
-  computeWalkingPasses,
+  computeWalkingPlan,
   type WalkingOrderOptions,
 } from './walking-order.ts';
 
 /** A walking order with constant-time lookup. */
 export interface WalkingRoute {
+  /** States the start plot and both directions. */
   options: WalkingOrderOptions;
   plots: readonly Plot[];
   passes: readonly (readonly Plot[])[];
@@ -23,9 +24,9 @@ export interface WalkingRoute {
 
 export function createWalkingRoute(
   allPlots: readonly Plot[],
-  options: WalkingOrderOptions,
+  requestedOptions: WalkingOrderOptions,
 ): WalkingRoute {
-  const passes = computeWalkingPasses(allPlots, options);
+  const { passes, options } = computeWalkingPlan(allPlots, requestedOptions);
   const plots: Plot[] = [];
   const stops = new Map<string, { index: number; pass: Plot[] }>();
   for (const pass of passes) {
@@ -60,19 +61,14 @@ export function chooseWalkingAxis(plots: readonly Plot[]): GridAxis {
 /** The options, with both directions stated, that walk on from `plot` as `route` does. */
 export function computeOrderFrom(
   plots: readonly Plot[],
-  { options, passes, getPass }: WalkingRoute,
+  { options, getPass }: WalkingRoute,
   plot: Plot,
-): Required<WalkingOrderOptions> {
+): WalkingOrderOptions {
+  if (plot.id === options.startPlotId) return options;
   const risingOrder = computeWalkingOrder(plots, { axis: options.axis, isSerpentine: false });
   const isFalling = ([first, second]: readonly Plot[] = []): boolean =>
     !!first && !!second && risingOrder.indexOf(first) > risingOrder.indexOf(second);
-  const statedDirection = plot.id === options.startPlotId ? options.isFirstPassReversed : undefined;
-  return {
-    ...options,
-    startPlotId: plot.id,
-    isFirstPassReversed: statedDirection ?? isFalling(getPass(plot.id)),
-    isPassOrderReversed: options.isPassOrderReversed ?? isFalling(passes.map((pass) => pass[0]!)),
-  };
+  return { ...options, startPlotId: plot.id, isFirstPassReversed: isFalling(getPass(plot.id)) };
 }
 
 /** The end of the first or last pass that is nearest to `point`. */

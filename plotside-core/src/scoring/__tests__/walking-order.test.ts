@@ -32,6 +32,11 @@ describe('walking order', () => {
     expect(formatPasses(plots, options)).toBe(expected);
   });
 
+  it('orders plots with the same polygon by their numbers', () => {
+    const stackedPlots = [1, 0, 2].map((index) => ({ ...plots[index], polygon: plots[0].polygon }));
+    expect(formatPasses(stackedPlots)).toBe('101 102 103');
+  });
+
   it.each([
     ['101', '101 103 | 303 302 301 | 401 402'],
     ['103', '103 101 | 301 302 303 | 402 401'],
