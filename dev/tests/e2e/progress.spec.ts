@@ -106,9 +106,10 @@ test('before leaving the field, each plot to check is one tap away', async ({
   await phone.tapRow('Plot 102');
   await scoring.expectPlot('102');
   await scoring.saveNumbers(62);
-  await scoring.tapKeys('Previous', 'Previous');
   await scoring.expectText('Already recorded by Tom Whitlock');
   await expect(scoring.panel).not.toContainText('65');
+  await scoring.tapKeys('Previous', 'Previous');
+  await scoring.expectText('Recorded 60 cm');
   await scoring.stop();
   await phone.tapButton('Progress: 7 of 8');
   await phone.tapRow('Plot 104');

@@ -102,6 +102,7 @@ test('a recorder who missed a tap shifts the run of values at the turn', async (
   // The tap for 108 is missed, so 210's score ends the pass.
   await scoring.tapKeys('6', '7', '9', '1', '2');
   await scoring.expectTitle('Are you at 210?');
+  await scoring.expectText('Say yes only if your last score was for 110.');
   await phone.checkScreen('scoring-turn');
   await scoring.tapKeys('No, out of step');
   const getRow = (label) => scoring.sheet.getByRole('checkbox', { name: new RegExp(`^${label}`) });
@@ -124,8 +125,12 @@ test('following the position never moves a half-typed value, and needs a proposa
 }) => {
   const scoring = new ScoringPage(phone);
   await phone.openTrial();
-  await phone.standInPlot('203', 0.5);
+  await phone.standInPlot('202', 0.5);
   await scoring.start(null, { mode: 'Follow my position' });
+  await scoring.expectPlot('202');
+  await scoring.tapKeys('Can’t score');
+  await scoring.sheet.getByRole('button', { name: 'Close' }).click();
+  await phone.standInPlot('203');
   await scoring.expectPlot('203');
   await scoring.expectText('You are here');
   await phone.checkScreen('scoring-position');

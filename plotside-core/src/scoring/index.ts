@@ -1,4 +1,5 @@
 export * from './heat-scale.ts';
+export * from './own-observations.ts';
 export * from './plot-summary.ts';
 export * from './position-dwell.ts';
 export * from './progress.ts';

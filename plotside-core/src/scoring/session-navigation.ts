@@ -78,6 +78,14 @@ export function followPosition(session: ScoringSession, context: ScoringContext)
   return { ...session, step, source: 'proposal', isTurnPending: false };
 }
 
+/** Lets the position choose the plot again, unless it was tapped or its visit has begun. */
+export function unfreezeTarget(session: ScoringSession, context: ScoringContext): ScoringSession {
+  const { step, source, typedText, history } = session;
+  const hasVisitBegun = !!typedText || (!!step && history.at(-1)?.step.plotId === step.plotId);
+  const isTargetFrozen = source === 'tapped' || hasVisitBegun;
+  return followPosition({ ...session, isTargetFrozen }, context);
+}
+
 /** Goes to a step that the recorder asked for, and stays there. */
 export function moveToStep(
   session: ScoringSession,
@@ -186,7 +194,8 @@ export function reconcileSession(session: ScoringSession, context: ScoringContex
     const restarted = { ...pruned, step: getFirstStep(context, step.plotId), typedText: '' };
     return followPosition(restarted, context);
   }
-  const restarted = startSession(pruned, context);
+  const nextPlot = context.route.getNeighbour(pruned.lastPlotId ?? '', 1);
+  const restarted = startSession(pruned, context, nextPlot?.id);
   return { ...restarted, isTurnPending: !context.isFollowingPosition && restarted.step !== null };
 }
 

@@ -72,7 +72,11 @@ export interface TraitItem {
   getSummary(plotId: string): PlotSummary;
 }
 
-export type VisitItem = TraitItem | { key: string; kind: 'photo' | 'sample' };
+export interface CaptureItem extends Pick<TraitItem, 'key' | 'getObservations'> {
+  kind: 'photo' | 'sample';
+}
+
+export type VisitItem = TraitItem | CaptureItem;
 
 export interface ScoringContext {
   route: WalkingRoute;

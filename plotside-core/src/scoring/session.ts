@@ -1,6 +1,6 @@
 import { calendarDateSchema, type EntryValue, type Trait } from '../contract/index.ts';
 import { applyKeypadKey, parseDecimal, type KeypadKey } from '../entries/index.ts';
-import { getCalendarDay } from './rounds.ts';
+import { findRevisableObservations, hasRevisableObservations } from './own-observations.ts';
 import {
   advanceFromStep,
   findPreviousStep,
@@ -8,6 +8,7 @@ import {
   getFirstStep,
   moveToPlot,
   moveToStep,
+  unfreezeTarget,
 } from './session-navigation.ts';
 import {
   findVisitItem,
@@ -38,7 +39,7 @@ export type ScoringEvent =
   | (ScoringInput & { tapAtMs: number })
   | { type: 'text'; text: string }
   /** `freeze` holds the target while a sheet or Entry capture is open. `stop` asks to leave. */
-  | { type: 'freeze' | 'stop' }
+  | { type: 'freeze' | 'unfreeze' | 'stop' }
   /** A round has begun, so the steps of the visit that the last round had filled are open again. */
   | { type: 'restart-visit' }
   | { type: 'select-plot'; plotId: string }
@@ -65,6 +66,25 @@ interface TransitionContext extends ScoringContext {
   createEntryId(): string;
 }
 
+/**
+ * Whether the order leads from a correction or a detour onto a plot that the recorder has scored
+ * today. They may be standing further on, and their next value would replace this plot's.
+ */
+function isOverwriteLikely(
+  { step, history }: ScoringSession,
+  context: ScoringContext,
+  savedPlotId: string,
+): boolean {
+  if (context.isFollowingPosition || context.isSkippingRecorded) return false;
+  if (!step || step.plotId === savedPlotId) return false;
+  const earlierSave = history
+    .filter((passed) => passed.entryId && passed.step.plotId !== savedPlotId)
+    .at(-1);
+  const isSequential =
+    !!earlierSave && context.route.getNeighbour(earlierSave.step.plotId, 1)?.id === savedPlotId;
+  return !isSequential && hasRevisableObservations(context, step.plotId);
+}
+
 function passStep(
   session: ScoringSession,
   context: ScoringContext,
@@ -72,25 +92,21 @@ function passStep(
 ): ScoringSession {
   const history = [...session.history, passed].slice(-MAX_HISTORY_LENGTH);
   const isItemFinished = (passed.reading?.value ?? null) === null;
-  return advanceFromStep({ ...session, history }, context, passed.step, isItemFinished);
+  const advanced = advanceFromStep({ ...session, history }, context, passed.step, isItemFinished);
+  return passed.entryId && isOverwriteLikely(advanced, context, passed.step.plotId)
+    ? { ...advanced, isTurnPending: true }
+    : advanced;
 }
 
-/** Corrects the recorder's own displayed value of today; anything else stays in the history. */
 function saveReading(
   session: ScoringSession,
   context: TransitionContext,
   { step, item }: { step: ScoringStep; item: TraitItem },
   reading: Reading,
 ): ScoringTransition {
-  const corrected = item
-    .getSummary(step.plotId)
-    .observations.find(
-      ({ subsampleNumber, recorderId, isGathered, recordedAt }) =>
-        subsampleNumber === step.subsampleNumber &&
-        recorderId === context.recorderId &&
-        !isGathered &&
-        getCalendarDay(recordedAt) === context.today,
-    );
+  const corrected = findRevisableObservations(item, step.plotId, context).find(
+    ({ subsampleNumber }) => subsampleNumber === step.subsampleNumber,
+  );
   const entryId = corrected?.entryId ?? context.createEntryId();
   const replacedReading = corrected && {
     value: corrected.value,
@@ -105,26 +121,21 @@ function saveReading(
 function undoLastStep(session: ScoringSession, context: ScoringContext): ScoringTransition {
   const passed = session.history.at(-1);
   if (session.typedText || !passed) {
-    const isTargetFrozen =
-      session.source === 'tapped' || (!!passed && passed.step.plotId === session.step?.plotId);
-    return { session: followPosition({ ...session, typedText: '', isTargetFrozen }, context) };
+    return { session: unfreezeTarget({ ...session, typedText: '' }, context) };
   }
   const { step, entryId, reading, replacedReading } = passed;
   const undone = moveToStep({ ...session, history: session.history.slice(0, -1) }, context, step);
-  if (!entryId) return { session: undone };
   const item = findVisitItem(context.items, step);
-  if (item?.kind === 'measurement') {
-    // An entry that was edited, moved or deleted elsewhere since then is left as it is.
-    const isUnchanged = item
-      .getObservations(step.plotId)
-      .some((other) => other.entryId === entryId && other.value === reading?.value);
-    if (!isUnchanged) return { session: undone };
-    if (replacedReading) {
-      return {
-        session: undone,
-        write: { kind: 'revise', entryId, step, trait: item.trait, reading: replacedReading },
-      };
-    }
+  // An entry that was edited, moved or deleted elsewhere since then is left as it is.
+  const isUnchanged = item
+    ?.getObservations(step.plotId)
+    .some((other) => other.entryId === entryId && other.value === (reading?.value ?? null));
+  if (!entryId || !isUnchanged) return { session: undone };
+  if (item?.kind === 'measurement' && replacedReading) {
+    return {
+      session: undone,
+      write: { kind: 'revise', entryId, step, trait: item.trait, reading: replacedReading },
+    };
   }
   return { session: undone, write: { kind: 'delete', entryId, step } };
 }
@@ -155,6 +166,8 @@ function applyEvent(
       return { session };
     case 'freeze':
       return { session: { ...session, isTargetFrozen: step !== null } };
+    case 'unfreeze':
+      return { session: unfreezeTarget(session, context) };
     case 'stop':
       return typedText ? refuse('half-typed') : { session };
     case 'restart-visit':

@@ -68,6 +68,17 @@ describe('the set-up', () => {
       ['trait/height'],
     ]);
   });
+
+  it('keeps the direction of a return pass when it carries on from another of its plots', async () => {
+    const fixture = await createScoringPhone();
+    await fixture.start();
+    await fixture.tap(...'1234', 'confirm-turn', '5');
+    await fixture.scoring.stopScoring();
+    const preference = getRunPreference(fixture.environment.members[0].id, TRIAL_ID);
+    const lastRun = fixture.phone.organisation.preferences.getValue(preference);
+    const targetPlot = fixture.findPlot('202');
+    expect(getOrder(fixture.createSetup({ lastRun, targetPlot }))).toBe('202 201');
+  });
 });
 
 describe('the out-of-step review', () => {
@@ -106,6 +117,18 @@ describe('the out-of-step review', () => {
     await fixture.tap('2', 'skip', '4', '5');
     await shiftFrom(fixture, '101', 'forward');
     expect(await fixture.listValues()).toEqual(['101=80', '102=2', '102=9', '104=4', '204=5']);
+  });
+
+  it('moves one’s own value from a plot that a colleague has scored since', async () => {
+    const fixture = await createScoringPhone();
+    await fixture.start();
+    await fixture.tap('2', '3');
+    await fixture.restart(fixture.environment.members[1]);
+    await fixture.start();
+    await fixture.tap('9');
+    await fixture.restart();
+    await shiftFrom(fixture, '101', 'forward');
+    expect(await fixture.listValues()).toEqual(['101=9', '102=2', '103=3']);
   });
 
   it('moves nothing if the write fails', async () => {

@@ -39,6 +39,12 @@ export async function createScoringPhone() {
       await environment.signIn(phone, member);
       await fixture.openTrial(member);
     },
+    async republishTrial(rowCount, rangeCount) {
+      await admin.publishTrial(TRIAL_ID, createGridTrial(rowCount, rangeCount));
+      await clock.advanceTime(60_000);
+      fixture.trial = await phone.organisation.trials.openTrial(TRIAL_ID);
+      await fixture.scoring.loadTrial(fixture.trial);
+    },
     createSetup: (defaults) =>
       createDefaultSetup({
         plots: fixture.trial.plots,

@@ -1,7 +1,6 @@
 import { getOptionsPreference } from '@plotside/mobile/src/services/scoring/scoring-preferences';
 import { describe, expect, it } from 'vitest';
-import { createGridTrial } from '../../../headless/environment.ts';
-import { createScoringPhone, TRIAL_ID } from './scoring-fixture.ts';
+import { createScoringPhone } from './scoring-fixture.ts';
 
 const HEIGHT_PLAN = { itemKeys: ['trait/height'] };
 const createKeys = (digits) => [...digits].map((key) => ({ type: 'key', key }));
@@ -125,12 +124,30 @@ describe('a run', () => {
     const fixture = await createScoringPhone();
     await fixture.start();
     await fixture.tap('1', '2', '3');
-    await fixture.environment.admin.publishTrial(TRIAL_ID, createGridTrial(5, 2));
-    await fixture.clock.advanceTime(60_000);
-    fixture.trial = await fixture.phone.organisation.trials.openTrial(TRIAL_ID);
-    await fixture.scoring.loadTrial(fixture.trial);
+    await fixture.republishTrial(5, 2);
     await fixture.tap('4', '5');
     expect((await fixture.listValues()).slice(3)).toEqual(['104=4', '105=5']);
+  });
+
+  it('keeps its direction when a republished trial extends beyond its start', async () => {
+    const fixture = await createScoringPhone();
+    await fixture.scoring.startScoring(
+      fixture.createSetup({ targetPlot: fixture.findPlot('104') }),
+    );
+    await fixture.tap('4');
+    await fixture.republishTrial(5, 2);
+    await fixture.tap('3', '2');
+    expect(await fixture.listValues()).toEqual(['102=2', '103=3', '104=4']);
+  });
+
+  it('saves a balance’s reading that follows a touch beside the keys', async () => {
+    const fixture = await createScoringPhone();
+    await fixture.start(HEIGHT_PLAN);
+    await fixture.tap('skip');
+    fixture.scoring.recordTouch(fixture.phone.clock.getMonotonicMs() + 100);
+    await fixture.clock.advanceTime(5000);
+    fixture.scoring.submitText('12');
+    expect(await fixture.listValues()).toEqual(['102=12']);
   });
 
   it('cannot be closed over a half-typed value', async () => {
@@ -166,7 +183,7 @@ describe('a run', () => {
       '140, outside expected range. Lodging',
       '7. Plot 104. Height',
       'Lodging',
-      '3. Turn. Confirm plot 204. Height',
+      '3. Confirm plot 204. Height',
       'Undone. Plot 104. Lodging',
     ]);
   });

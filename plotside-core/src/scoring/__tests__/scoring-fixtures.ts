@@ -47,9 +47,11 @@ export function createScorer(visit, { observations = [], grid, ...options } = {}
   let entryCount = 0;
   let nowMs = 0;
   function createItem(item) {
-    if (typeof item === 'string') return { key: item, kind: item };
     const getObservations = (plotId) =>
-      observations.filter((other) => other.plotId === plotId && other.traitId === item.id);
+      observations.filter(
+        (other) => other.plotId === plotId && other.traitId === (item.id ?? item),
+      );
+    if (typeof item === 'string') return { key: item, kind: item, getObservations };
     const getSummary = (plotId) => summarisePlot(item, getObservations(plotId), '');
     return { key: item.id, kind: 'measurement', trait: item, getObservations, getSummary };
   }

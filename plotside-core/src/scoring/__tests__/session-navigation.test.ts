@@ -131,6 +131,21 @@ describe('following the position', () => {
     expect(scorer.getStep()).toBe('103 height 1');
   });
 
+  it('follows again after a cancelled sheet, unless the visit has begun', () => {
+    const { scorer, moveTo } = createFollower([LODGING, HEIGHT]);
+    function cancelSheetIn(plotId) {
+      scorer.send({ type: 'freeze' });
+      moveTo(plotId);
+      scorer.send({ type: 'unfreeze' });
+    }
+    moveTo('101');
+    cancelSheetIn('102');
+    scorer.tapValue('2');
+    cancelSheetIn('103');
+    scorer.enterNumber('50');
+    expect(scorer.getValues()).toEqual(['102=2', '102=50']);
+  });
+
   it('goes back to the plot scored before, wherever it lies', () => {
     const { scorer, moveTo } = createFollower([LODGING]);
     moveTo('202');
@@ -172,12 +187,12 @@ describe('resuming', () => {
     ).toMatchObject({ step: { plotId: '102', itemKey: 'lodging' }, typedText: '', history: [] });
   });
 
-  it('asks for the plot when the office has removed the current one', () => {
+  it('asks for the following plot when the office has removed the current one', () => {
     const { session, context } = createHalfTyped();
     const plots = context.route.plots.filter(({ id }) => id !== '102');
     const route = createWalkingRoute(plots, context.route.options);
     expect(reconcileSession(session, { ...context, route })).toMatchObject({
-      step: { plotId: '101' },
+      step: { plotId: '103' },
       isTurnPending: true,
       typedText: '',
     });

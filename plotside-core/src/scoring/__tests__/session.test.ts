@@ -159,6 +159,7 @@ describe('a visit', () => {
     capture('sample', '101');
     capture('photo', '203');
     expect(scorer.getStep()).toBe('101 photo 1');
+    scorer.observations.push(createObservation(null, { entryId: 'p', traitId: 'photo' }));
     capture('photo', '101');
     expect(scorer.getStep()).toBe('102 photo 1');
     expect(scorer.tap('undo').write).toMatchObject({ kind: 'delete', entryId: 'p' });
@@ -209,6 +210,43 @@ describe('corrections', () => {
     const scorer = createScorer([LODGING], { observations });
     scorer.tapValue('4');
     expect(scorer.getValues()).toEqual(['101=3', '101=4']);
+  });
+
+  it('revises one’s own value of today after a colleague has scored the plot too', () => {
+    const scorer = createScorer([LODGING]);
+    scorer.tapValue('3');
+    scorer.observations.push(createObservation('5', { traitId: 'lodging', recorderId: 'ben' }));
+    scorer.tap('previous');
+    scorer.tapValue('4');
+    expect(scorer.getValues()).toEqual(['101=4', '101=5']);
+  });
+
+  it('asks once for the plot when a correction leads on to plots scored today', () => {
+    const scorer = createScorer([LODGING], { grid: { rowCount: 6 } });
+    [...'1234'].forEach((value) => scorer.tapValue(value));
+    [1, 2, 3].forEach(() => scorer.tap('previous'));
+    scorer.tapValue('7');
+    expect(scorer.tapValue('5').refusal).toBe('turn-pending');
+    scorer.tap('confirm-turn');
+    [...'895'].forEach((value) => scorer.tapValue(value));
+    expect(scorer.getValues()).toEqual(['101=1', '102=7', '103=8', '104=9', '105=5']);
+  });
+
+  it('replaces no value after a detour to a missed plot', () => {
+    const scorer = createScorer([LODGING], { grid: { rowCount: 6 } });
+    scorer.tap('skip');
+    [...'23'].forEach((value) => scorer.tapValue(value));
+    scorer.send({ type: 'select-plot', plotId: '101' });
+    [...'14'].forEach((value) => scorer.tapValue(value));
+    expect(scorer.getValues()).toEqual(['102=2', '103=3', '101=1']);
+  });
+
+  it('does not undo a sample that was moved to another plot since', () => {
+    const observations = [createObservation(null, { traitId: 'sample' })];
+    const scorer = createScorer(['sample'], { observations });
+    scorer.send({ type: 'captured', kind: 'sample', plotId: '101', entryId: 'earlier' });
+    observations[0].plotId = '203';
+    expect(scorer.tap('undo').write).toBeUndefined();
   });
 
   it('undoes typed text, then a skip, before it deletes a value', () => {

@@ -12,6 +12,7 @@ interface DateKeysProps {
   selectedDay?: string;
   onSelect(day: string): void;
   onOpenCalendar?(): void;
+  onCancelCalendar?(): void;
 }
 
 /** One tap for today and the three days before, which covers a visit twice a week. */
@@ -20,6 +21,7 @@ export const DateKeys = memo(function DateKeys({
   selectedDay,
   onSelect,
   onOpenCalendar,
+  onCancelCalendar,
 }: DateKeysProps): ReactElement {
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
 
@@ -57,7 +59,10 @@ export const DateKeys = memo(function DateKeys({
             setIsCalendarOpen(false);
             onSelect(day);
           }}
-          onClose={() => setIsCalendarOpen(false)}
+          onClose={() => {
+            setIsCalendarOpen(false);
+            onCancelCalendar?.();
+          }}
         />
       )}
     </>

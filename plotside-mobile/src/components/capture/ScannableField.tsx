@@ -16,6 +16,7 @@ interface ScannableFieldProps extends Omit<
   /** Called on Enter with the field's own text: a keyboard scanner's Enter outruns React's state. */
   onSubmitText(text: string): void;
   onOpenScanner?(): void;
+  onCancelScanner?(): void;
 }
 
 /** One line of text that can be typed, read by the camera or sent by a keyboard scanner. */
@@ -24,6 +25,7 @@ export function ScannableField({
   onScan,
   onSubmitText,
   onOpenScanner,
+  onCancelScanner,
   ...fieldProps
 }: ScannableFieldProps): ReactElement {
   const [isScanning, setIsScanning] = useState(false);
@@ -51,7 +53,10 @@ export function ScannableField({
             setIsScanning(false);
             onScan(text);
           }}
-          onClose={() => setIsScanning(false)}
+          onClose={() => {
+            setIsScanning(false);
+            onCancelScanner?.();
+          }}
         />
       )}
     </>

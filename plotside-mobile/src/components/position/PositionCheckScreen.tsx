@@ -2,6 +2,7 @@ import type { LocalPoint, PlotCorner, PositionCheck } from '@plotside/core';
 import { useState, type ReactElement } from 'react';
 import { positionCheckStrings as strings } from '../../constants/strings/position';
 import { useAdapters } from '../../hooks/useAdapters';
+import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { usePositionServices } from '../../hooks/useServices';
 import { useTrialPositionService } from '../../hooks/useTrialPosition';
 import { navigateBack } from '../../utils/navigation';
@@ -10,7 +11,7 @@ import { CornerMap } from './CornerMap';
 import { CornerStep } from './CornerStep';
 import { PositionCheckPanel } from './PositionCheckPanel';
 
-export function PositionCheckScreen(): ReactElement {
+function PositionCheckSteps(): ReactElement {
   const { haptics } = useAdapters();
   const { receiver } = usePositionServices();
   const { savePositionCheck } = useTrialPositionService();
@@ -77,4 +78,9 @@ export function PositionCheckScreen(): ReactElement {
       {renderPanel()}
     </ScreenLayout>
   );
+}
+
+/** Starts again if the layout changes, because the measured corners belong to the previous one. */
+export function PositionCheckScreen(): ReactElement {
+  return <PositionCheckSteps key={useOpenTrial().trial.layoutVersion} />;
 }

@@ -14,27 +14,6 @@ import { ActionButton } from '../ui/ActionButton';
 import { Notice } from '../ui/Notice';
 import type { ShowSheetProps } from './PanelSheet';
 
-/** Sits above the keys, so that a tap meant as the next score cannot answer the question. */
-export function TurnAnswers({ onShowSheet }: ShowSheetProps): ReactElement {
-  const { pressInput } = useScoringService();
-  const strings = scoringStrings.turn;
-  return (
-    <View className="flex-row gap-1.5">
-      <ActionButton
-        className="flex-1"
-        variant="secondary"
-        label={strings.deny}
-        onPress={() => onShowSheet('review')}
-      />
-      <ActionButton
-        className="flex-1"
-        label={strings.confirm}
-        onPress={() => pressInput({ type: 'confirm-turn' })}
-      />
-    </View>
-  );
-}
-
 export function EndView({ run, onShowSheet }: ShowSheetProps & { run: ActiveRun }): ReactElement {
   const { startScoring, guardKeys } = useScoringService();
   const trialId = useOpenTrial().trial.id;

@@ -27,7 +27,7 @@ interface PanelSheetProps extends ShowSheetProps {
 }
 
 export function PanelSheet({ name, run, onShowSheet }: PanelSheetProps): ReactElement | null {
-  const { pressInput, setItemKeys } = useScoringService();
+  const { pressInput, setItemKeys, unfreezeTarget } = useScoringService();
   const { reportError } = useAppServices();
   const trialId = useOpenTrial().trial.id;
   const reviewedPlotId = useRunnerState(
@@ -39,7 +39,10 @@ export function PanelSheet({ name, run, onShowSheet }: PanelSheetProps): ReactEl
     case 'missing':
       return (
         <MissingReasonSheet
-          onClose={closeSheet}
+          onClose={() => {
+            unfreezeTarget();
+            closeSheet();
+          }}
           onSelect={(missingReason) => {
             pressInput({ type: 'missing', missingReason });
             closeSheet();

@@ -7,7 +7,7 @@ import { useVisitTraits } from '../../hooks/useVisitTraits';
 import type { ActiveRun } from '../../services/scoring/scoring.service';
 import { WrongPlotNotice } from '../position/WrongPlotNotice';
 import { RoundGate } from '../progress/RoundGate';
-import { EndView, FailureView, TurnAnswers } from './InterruptionViews';
+import { EndView, FailureView } from './InterruptionViews';
 import { PanelHeader } from './PanelHeader';
 import { PanelSheet, type PanelSheetName } from './PanelSheet';
 import { PanelSurface } from './PanelSurface';
@@ -15,6 +15,7 @@ import { StatusLine } from './StatusLine';
 import { StepActions } from './StepActions';
 import { StepInput } from './StepInput';
 import { StepSummary } from './StepSummary';
+import { TurnAnswers } from './TurnAnswers';
 
 /** The open bottom card: which plot, which trait, whether the last value is saved, and the keys. */
 export const ScoringPanel = memo(function ScoringPanel({ run }: { run: ActiveRun }): ReactElement {
@@ -47,7 +48,7 @@ export const ScoringPanel = memo(function ScoringPanel({ run }: { run: ActiveRun
     return (
       <>
         {isTurnPending ? (
-          <TurnAnswers onShowSheet={showSheet} />
+          <TurnAnswers run={run} onShowSheet={showSheet} />
         ) : (
           !isFinished && <StepSummary item={item} plot={plot} onShowSheet={showSheet} />
         )}

@@ -5,6 +5,7 @@ import {
   type KeypadKey,
   type TraitItem,
 } from '@plotside/core';
+import { useFocusEffect } from 'expo-router';
 import { memo, useCallback, useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ENTRY_KIND_ICONS } from '../../constants/entry-icons';
@@ -29,7 +30,7 @@ function hasTargetPlot({ session }: RunnerState): boolean {
 
 /** Empties at once on saving, so text that arrives during the write starts the next value. */
 function TextEntry(): ReactElement {
-  const { runner, submitText, freezeTarget } = useScoringService();
+  const { runner, submitText, freezeTarget, unfreezeTarget } = useScoringService();
   const [text, setText] = useState(() => runner.store.getState().session.typedText);
 
   useEffect(
@@ -63,6 +64,7 @@ function TextEntry(): ReactElement {
         value={text}
         onChangeText={changeText}
         onOpenScanner={freezeTarget}
+        onCancelScanner={unfreezeTarget}
         onScan={saveText}
         onSubmitText={saveText}
       />
@@ -78,8 +80,10 @@ function CaptureButton({
   kind: 'photo' | 'sample';
   hasTarget: boolean;
 }): ReactElement {
-  const { runner, freezeTarget } = useScoringService();
+  const { runner, freezeTarget, unfreezeTarget } = useScoringService();
   const trialId = useOpenTrial().trial.id;
+  // Entry capture may have been left without saving.
+  useFocusEffect(unfreezeTarget);
 
   function startCapture(): void {
     const plotId = runner.store.getState().session.step?.plotId;
@@ -101,7 +105,7 @@ function CaptureButton({
 /** No key shows the plot's value as selected, so a save re-renders none of them. */
 function TraitKeys({ trait }: Pick<TraitItem, 'trait'>): ReactElement {
   const { clock } = useAdapters();
-  const { pressInput, freezeTarget } = useScoringService();
+  const { pressInput, freezeTarget, unfreezeTarget } = useScoringService();
   const selectValue = useCallback(
     (value: EntryValue) => pressInput({ type: 'value', value }),
     [pressInput],
@@ -125,6 +129,7 @@ function TraitKeys({ trait }: Pick<TraitItem, 'trait'>): ReactElement {
         <DateKeys
           today={getCalendarDay(clock.getTimeMs())}
           onOpenCalendar={freezeTarget}
+          onCancelCalendar={unfreezeTarget}
           onSelect={selectValue}
         />
       );

@@ -1,6 +1,10 @@
 import {
+  findRevisableObservations,
+  getCalendarDay,
+  getRoundStartAt,
   isOutOfRange,
   parseDecimal,
+  summarisePlot,
   type Observation,
   type Plot,
   type ScoringStep,
@@ -13,6 +17,7 @@ import { useStore } from 'zustand';
 import { captureStrings } from '../../constants/strings/capture';
 import { scoringStrings } from '../../constants/strings/scoring';
 import { CONTROL_MAX_FONT_SCALE } from '../../constants/typography';
+import { useAdapters } from '../../hooks/useAdapters';
 import { useRunnerState, useScoringOptions } from '../../hooks/useScoring';
 import { useRecorder } from '../../hooks/useServices';
 import type { LiveVisitItem } from '../../services/scoring/visit-items';
@@ -37,22 +42,36 @@ const TypedValue = memo(function TypedValue({ trait }: { trait: Trait }): ReactE
   );
 });
 
+interface Viewer {
+  recorderId: string;
+  today: string;
+  isRevealing: boolean;
+}
+
 /** The running mean and the step's own value. A colleague's value would bias a second opinion. */
 function describeRecorded(
   item: TraitItem,
   { plotId, subsampleNumber }: Omit<ScoringStep, 'itemKey'>,
-  isVisible: (observation: Observation) => boolean,
+  viewer: Viewer,
 ): string[] {
-  const { observations, value } = item.getSummary(plotId);
-  const current = observations.find((other) => other.subsampleNumber === subsampleNumber);
+  const isOfStep = (other: Observation): boolean => other.subsampleNumber === subsampleNumber;
+  const displayed = item.getSummary(plotId).observations;
+  const visible = displayed
+    .filter(({ recorderId }) => viewer.isRevealing || recorderId === viewer.recorderId)
+    .concat(findRevisableObservations(item, plotId, viewer));
+  const { observations, value } = summarisePlot(item.trait, visible, getRoundStartAt(null));
+  const current = observations.find(isOfStep);
+  const hidden = displayed.find(isOfStep);
   const details: string[] = [];
   if (item.trait.subsampleCount > 1 && typeof value === 'number') {
     details.push(captureStrings.formatMean(formatTraitValue(item.trait, value)));
   }
-  if (!current) return details;
-  return isVisible(current)
-    ? [...details, strings.formatRecorded(scoringStrings.formatReading(item.trait, current))]
-    : [strings.formatRecordedBy(current.recorderName)];
+  if (current) {
+    details.push(strings.formatRecorded(scoringStrings.formatReading(item.trait, current)));
+  } else if (hidden) {
+    details.push(strings.formatRecordedBy(hidden.recorderName));
+  }
+  return details;
 }
 
 function describeBackground(item: LiveVisitItem, plot: Plot): string[] {
@@ -73,13 +92,13 @@ export function StepSummary({ item, plot, onShowSheet }: StepSummaryProps): Reac
   const recorderId = useRecorder().id;
   const [{ isRevealing }] = useScoringOptions();
   const subsampleNumber = useRunnerState(({ session }) => session.step?.subsampleNumber ?? 1);
-  const isVisible = (observation: Observation): boolean =>
-    isRevealing || observation.recorderId === recorderId;
+  const today = getCalendarDay(useAdapters().clock.getTimeMs());
+  const viewer = { recorderId, today, isRevealing };
   const details = useStore(item.live.store, () => {
     if (!plot) return '';
     const recorded =
       item.kind === 'measurement'
-        ? describeRecorded(item, { plotId: plot.id, subsampleNumber }, isVisible)
+        ? describeRecorded(item, { plotId: plot.id, subsampleNumber }, viewer)
         : [];
     return [...recorded, ...(isRevealing ? describeBackground(item, plot) : [])].join(' · ');
   });

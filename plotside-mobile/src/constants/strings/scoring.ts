@@ -89,6 +89,9 @@ export const scoringStrings = {
 
   turn: {
     formatTitle: (label: string): string => `Are you at ${label}?`,
+    formatLastScore: (label: string): string =>
+      `Say yes only if your last score was for ${fitLabel(label)}.`,
+    alreadyScored: 'You scored this plot today. If you are further on, tap your plot on the map.',
     confirm: 'Yes, I’m here',
     deny: 'No, out of step',
   },
@@ -129,7 +132,7 @@ export const scoringStrings = {
 
   spoken: {
     formatPlot: (label: string): string => `Plot ${label}`,
-    formatTurn: (label: string): string => `Turn. Confirm plot ${label}`,
+    formatTurn: (label: string): string => `Confirm plot ${label}`,
     formatFlagged: (value: string): string => `${value}, outside expected range`,
     undone: 'Undone',
     finished: 'End of the walk',

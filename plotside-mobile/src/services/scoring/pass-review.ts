@@ -1,5 +1,7 @@
 import {
+  findOwnObservations,
   findPassPlots,
+  getCalendarDay,
   selectTraitItems,
   resumeAfterShift,
   type Plot,
@@ -48,11 +50,12 @@ export async function loadPassReview(
     revision.recorderId === recorderId &&
     revision.plotIds.length === 1 &&
     revision.revisedAt >= startedAt &&
+    getCalendarDay(revision.recordedAt) >= getCalendarDay(startedAt) &&
     items.some((item) =>
       item.kind === 'measurement'
-        ? item
-            .getSummary(revision.plotIds[0]!)
-            .observations.some(({ entryId }) => entryId === revision.id)
+        ? findOwnObservations(item, revision.plotIds[0]!, recorderId).some(
+            ({ entryId }) => entryId === revision.id,
+          )
         : item.kind === revision.kind && revision.recordedAt >= startedAt,
     );
 

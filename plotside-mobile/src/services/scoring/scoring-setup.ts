@@ -90,8 +90,13 @@ export function createDefaultSetup(defaults: SetupDefaults): ScoringSetup {
   const stoppedPlotId =
     isSameVisit && lastRun.day === defaults.today && lastRun.session.step?.plotId;
   const stoppedPlot = plots.find(({ id }) => id === stoppedPlotId);
-  if (stoppedPlot && (targetPlot ?? stoppedPlot) === stoppedPlot) {
-    return { ...applyOrder(plots, plan, plan.order), firstPlot: stoppedPlot };
+  if (stoppedPlot) {
+    const resumed = {
+      ...applyOrder(plots, plan, plan.order),
+      firstPlot: targetPlot ?? stoppedPlot,
+    };
+    // A new order would default to rising numbers, and so turn back over a return pass.
+    if (resumed.route.getPass(stoppedPlot.id)?.includes(resumed.firstPlot)) return resumed;
   }
   if (targetPlot) return startSetupAt(plots, plan, targetPlot);
   const { axis, isSerpentine } = plan.order;

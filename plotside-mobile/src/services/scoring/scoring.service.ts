@@ -67,6 +67,8 @@ export interface ScoringService {
   guardKeys(): void;
   /** Keeps the position from changing the plot while its value is entered on a sheet or a form. */
   freezeTarget(): void;
+  /** Call when that sheet or form closes without a value. */
+  unfreezeTarget(): void;
   getContext(run: ActiveRun): ScoringContext;
 }
 
@@ -109,8 +111,9 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     };
   }
 
-  function serialiseRun({ plan, startedAt }: ActiveRun, session: ScoringSession): ScoringRun {
-    return { plan, session, startedAt, isOpen: true, day: getToday() };
+  function serialiseRun(run: ActiveRun, session: ScoringSession): ScoringRun {
+    const plan = { ...run.plan, order: run.route.options };
+    return { plan, session, startedAt: run.startedAt, isOpen: true, day: getToday() };
   }
 
   function convertWrite(write: ScoringWrite): EntryChange {
@@ -244,8 +247,13 @@ export function createScoringService(dependencies: ScoringDependencies): Scoring
     stopScoring,
     loadTrial,
     pressInput,
-    submitText: (text) => pressInput({ type: 'submit', text }),
+    submitText(text) {
+      // The latest touch may be long past, and its time would make a scan count as a double tap.
+      touchAtMs = null;
+      pressInput({ type: 'submit', text });
+    },
     freezeTarget: () => runner.dispatchEvent({ type: 'freeze' }),
+    unfreezeTarget: () => runner.dispatchEvent({ type: 'unfreeze' }),
     guardKeys: () => pressInput({ type: 'reveal-keys' }),
     async startScoring({ plan, route, firstPlot }) {
       const items = await loadVisitItems(dependencies, openTrial, plan.itemKeys);

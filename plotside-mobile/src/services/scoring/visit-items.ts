@@ -1,10 +1,10 @@
 import {
   getRoundStartAt,
   summarisePlot,
+  type CaptureItem,
   type PlotSummary,
   type Trait,
   type TraitItem,
-  type VisitItem,
 } from '@plotside/core';
 import memoizeOne from 'memoize-one';
 import type { LiveObservations } from '../entries/observation.service';
@@ -12,10 +12,9 @@ import type { OrganisationServices } from '../organisation-services';
 import type { OpenTrial } from '../trial.service';
 import { getRoundPreference, type ScoringOptions } from './scoring-preferences';
 
-type CaptureItem = Exclude<VisitItem, TraitItem>;
-
 /** A visit item before its values are loaded. */
-export type ItemChoice = Pick<TraitItem, 'key' | 'kind' | 'trait'> | CaptureItem;
+export type ItemChoice =
+  Pick<TraitItem, 'key' | 'kind' | 'trait'> | Pick<CaptureItem, 'key' | 'kind'>;
 
 interface LiveTraitItem extends TraitItem {
   /** What the plot displayed before the current round began. */
@@ -61,19 +60,18 @@ export function loadVisitItems(
   itemKeys: readonly string[],
 ): Promise<LiveVisitItem[]> {
   async function loadItem(choice: ItemChoice): Promise<LiveVisitItem> {
-    if (choice.kind !== 'measurement') {
-      return {
-        ...choice,
-        live: await observations.loadObservations({ trialId, kind: choice.kind }),
-      };
-    }
-    const { kind, trait } = choice;
-    const live = await observations.loadObservations({ trialId, kind, traitId: trait.id });
+    const live = await observations.loadObservations(
+      choice.kind === 'measurement'
+        ? { trialId, kind: choice.kind, traitId: choice.trait.id }
+        : { trialId, kind: choice.kind },
+    );
+    const getObservations: TraitItem['getObservations'] = (plotId) => live.byPlot.get(plotId) ?? [];
+    if (choice.kind !== 'measurement') return { ...choice, live, getObservations };
+    const { trait } = choice;
     const roundPreference = getRoundPreference(trialId, trait.id);
     const convertStartDay = memoizeOne(getRoundStartAt);
     const getStartAt = (): string =>
       convertStartDay(preferences.getValue(roundPreference).startDay);
-    const getObservations: TraitItem['getObservations'] = (plotId) => live.byPlot.get(plotId) ?? [];
     return {
       ...choice,
       live,
