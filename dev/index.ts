@@ -15,14 +15,14 @@ declare global {
 
 async function startBrowserPhone(): Promise<void> {
   const backendUrl = globalThis.devOptions?.backendUrl ?? process.env.EXPO_PUBLIC_BACKEND_URL!;
-  const { data: devState } = await axios.get<DevState>(`${backendUrl}/dev/state`);
-  await preparePhoneStorage(devState.instanceId);
+  const devState = globalThis.devOptions?.isPanelHidden
+    ? null
+    : (await axios.get<DevState>(`${backendUrl}/dev/state`)).data;
+  if (devState) await preparePhoneStorage(devState.instanceId);
 
   const { adapters, stores } = createBrowserAdapters(backendUrl);
   globalThis.standInStores = stores;
-  if (!globalThis.devOptions?.isPanelHidden) {
-    renderControlPanel({ backendUrl, devState, stores, phoneHttp: adapters.http });
-  }
+  if (devState) renderControlPanel({ backendUrl, devState, stores, phoneHttp: adapters.http });
   registerRootComponent(createApp(adapters));
 }
 
