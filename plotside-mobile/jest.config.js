@@ -26,7 +26,8 @@ function createProject(platform) {
   return {
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
-    roots: [TEST_DIRECTORY],
+    roots: [TEST_DIRECTORY, '<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: [path.join(TEST_DIRECTORY, 'support/set-up.ts')],
     transform: {

@@ -17,6 +17,12 @@ test('plots draw offline without imagery, and on it once the map is downloaded',
   await phone.expectText('The download stopped. Try again when you have signal.');
   await phone.checkScreen('map-download-failed');
   await phone.setAirplaneMode(false);
+  await phone.page.route('**/tiles/**', () => undefined);
+  await phone.tapButton('Download map for this trial');
+  await phone.expectText(/^Downloading · /);
+  await phone.checkScreen('map-downloading');
+  await phone.tapButton('Cancel download');
+  await phone.page.unrouteAll();
   await download.downloadMap();
   await phone.checkScreen('map-downloaded');
 

@@ -31,6 +31,10 @@ test('the receiver screen says what to do about each obstacle to connecting', as
   await phone.expectText('Bluetooth is off');
   await phone.checkScreen('receiver-bluetooth-off');
 
+  await receiver.configure({ radioState: 'unsupported' });
+  await phone.expectText('This phone has no Bluetooth LE');
+  await phone.checkScreen('receiver-unsupported');
+
   await receiver.configure({ radioState: 'on' });
   await phone.expectText('Scanning…');
   await phone.checkScreen('receiver-scanning');
@@ -50,6 +54,7 @@ test('the receiver screen says what to do about each obstacle to connecting', as
   await receiver.configure({ isInRange: false });
   await phone.tapRow(RECEIVER_NAME);
   await phone.expectText('Couldn’t connect');
+  await phone.checkScreen('receiver-failed');
 
   await receiver.configure({ isInRange: true });
   await phone.tapRow(RECEIVER_NAME);
@@ -80,6 +85,7 @@ test('a receiver shows live readings, reconnects by itself and can be disconnect
   await phone.page.clock.fastForward(TIMEOUT_SKIP_MS);
   await phone.expectText('The receiver has gone silent');
   await expect(phone.getText('Fix quality')).toBeHidden();
+  await phone.checkScreen('receiver-silent');
 
   await receiver.configure({ isInRange: false });
   await phone.expectText('Can’t reach the receiver');

@@ -2,6 +2,36 @@ import { SEED_TRIALS } from '../../seed/trials.ts';
 import { HOLDER } from './pages/phone.ts';
 import { EMPTY_TRIAL, expect, test } from './support/capture-fixtures.ts';
 
+test('acceptance 8: two entries and a photo wait in airplane mode, and are sent after it', async ({
+  phone,
+  capture,
+  organisation,
+  expectServerEntries,
+}) => {
+  await phone.setAirplaneMode(true);
+  await capture.openForm('101', 'Measure');
+  await capture.saveNumber('81');
+  await capture.openForm('102', 'Note');
+  await capture.saveNote('Thin stand');
+  await capture.openForm('103', 'Photo');
+  await capture.savePhoto('Flag leaves');
+  await phone.openSyncStatus();
+  await phone.expectSyncCounts({ waiting: 3 });
+  await expect(phone.getText('Waiting for signal')).toHaveCount(3);
+  await phone.checkScreen('sync-offline');
+  expect(await organisation.listEntries()).toEqual([]);
+
+  await phone.setAirplaneMode(false);
+  await phone.expectSyncCounts({ sent: 3 });
+  const entries = await expectServerEntries([
+    { labels: ['101'], value: 81 },
+    { labels: ['102'], text: 'Thin stand' },
+    { labels: ['103'], kind: 'photo', text: 'Flag leaves' },
+  ]);
+  const photo = await organisation.admin.getMedia(entries[2].mediaIds[0]);
+  expect([...photo.subarray(0, 3)]).toEqual([0xff, 0xd8, 0xff]);
+});
+
 test('a refused entry fails with the server’s reason until "Retry now"', async ({
   phone,
   capture,
@@ -87,6 +117,26 @@ test('low storage and a wrong clock are each warned of', async ({ phone }) => {
   await phone.expectText(/^Only 499 MB of storage is free/);
   await phone.expectText(/^This phone’s clock is 7 min fast/);
   await phone.checkScreen('trials-warnings');
+});
+
+test('a first download shows skeletons, and says so if the server stays out of reach', async ({
+  installApp,
+}) => {
+  const phone = await installApp();
+  const heldRoutes = [];
+  await phone.page.route('**/sync/trials*', (route) => heldRoutes.push(route));
+  await phone.enrol();
+  await phone.tapButton('Add recorder');
+  await expect(phone.screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await phone.checkScreen('members-loading');
+
+  await phone.setAirplaneMode(true);
+  await Promise.all(heldRoutes.map((route) => route.abort()));
+  await phone.page.unrouteAll();
+  await phone.expectText('Nothing downloaded yet');
+  await phone.checkScreen('members-not-downloaded');
+  await phone.setAirplaneMode(false);
+  await phone.expectText(HOLDER.name);
 });
 
 test.describe('without trials', () => {
