@@ -6,4 +6,5 @@ export * from './gnss/index.ts';
 export * from './map/index.ts';
 export * from './scoring/index.ts';
 export * from './sync/index.ts';
+export * from './text/counts.ts';
 export * from './tiles/index.ts';

@@ -1,9 +1,10 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { quoteValue, type LonLat, type Polygon } from '../contract/index.ts';
 import { createLocalProjection } from '../geometry/index.ts';
+import { formatCount } from '../text/counts.ts';
 import { METRES_AS_DEGREES, type CoordinateConverter } from './coordinate-system.ts';
 import { coerceToObject } from './json.ts';
-import { FeatureFault, formatCount, refuseLayout } from './messages.ts';
+import { FeatureFault, refuseLayout } from './messages.ts';
 import { computeSignedArea, hasSelfIntersection } from './ring.ts';
 import { parseDecimal } from '../entries/index.ts';
 

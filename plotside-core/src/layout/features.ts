@@ -6,6 +6,7 @@ import {
   type Polygon,
   type PropertyNames,
 } from '../contract/index.ts';
+import { formatCount } from '../text/counts.ts';
 import { resolveColumns } from './columns.ts';
 import { createCoordinateConverter } from './coordinate-system.ts';
 import { createPolygonReader } from './feature-geometry.ts';
@@ -19,7 +20,6 @@ import { coerceToObject, type JsonObject } from './json.ts';
 import {
   describeFeature,
   FeatureFault,
-  formatCount,
   listExamples,
   refuseLayout,
   type LocatedFault,

@@ -1,8 +1,9 @@
 import { computeMedian, groupItems } from '../collections.ts';
 import type { Bbox } from '../contract/index.ts';
 import type { GridAxis } from '../geometry/index.ts';
+import { formatCount } from '../text/counts.ts';
 import type { AlignedPlot } from './alignment.ts';
-import { formatCount, listLabels, refuseLayout } from './messages.ts';
+import { listLabels, refuseLayout } from './messages.ts';
 
 /** A plot narrower than this fraction of the median is clipped, so its centre is off its line. */
 const MIN_WHOLE_PLOT_FRACTION = 0.9;

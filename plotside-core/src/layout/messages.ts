@@ -2,10 +2,6 @@ import { ContractError, quoteValue } from '../contract/index.ts';
 
 const MAX_EXAMPLE_COUNT = 5;
 
-export function formatCount(count: number, noun: string): string {
-  return `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** Describes the first `maxCount` items and counts the rest. */
 export function listExamples<Item>(
   items: readonly Item[],

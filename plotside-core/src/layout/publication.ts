@@ -6,11 +6,12 @@ import {
   type Trial,
 } from '../contract/index.ts';
 import { computePlotsBbox } from '../geometry/index.ts';
+import { formatCount } from '../text/counts.ts';
 import { alignPlots } from './alignment.ts';
 import { readFeatures } from './features.ts';
 import { resolveGridNumbers } from './grid-inference.ts';
 import { deriveLayoutVersion, derivePlotId, deriveProtocolId } from './identifiers.ts';
-import { formatCount, listExamples } from './messages.ts';
+import { listExamples } from './messages.ts';
 import {
   hasSameOutline,
   matchById,

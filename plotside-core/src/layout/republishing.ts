@@ -1,6 +1,7 @@
 import { ContractError, quoteValue, type Plot, type Trait } from '../contract/index.ts';
 import { computeDistanceM, computePolygonCentre, getExteriorRing } from '../geometry/index.ts';
-import { formatCount, listExamples } from './messages.ts';
+import { formatCount } from '../text/counts.ts';
+import { listExamples } from './messages.ts';
 
 const FIXED_TRAIT_FIELDS = ['type', 'unit'] as const;
 /** Covers a layout saved again with 7 decimals, or through a projection. */

@@ -1,8 +1,9 @@
 import { computeMedian, groupItems } from '../collections.ts';
 import { quoteValue, type Bbox, type Plot } from '../contract/index.ts';
 import { computeDistanceM } from '../geometry/index.ts';
+import { formatCount } from '../text/counts.ts';
 import type { AlignedPlot } from './alignment.ts';
-import { formatCount, listExamples, listLabels } from './messages.ts';
+import { listExamples, listLabels } from './messages.ts';
 import { findOverlaps } from './overlaps.ts';
 
 const SLIVER_WIDTH_FRACTION = 0.25;

@@ -1,15 +1,7 @@
+import { formatCount } from '@plotside/core';
 import dayjs from 'dayjs';
 
-const INTEGER_FORMAT = new Intl.NumberFormat('en');
 const BYTE_UNITS = ['kB', 'MB', 'GB'];
-
-export function formatInteger(value: number): string {
-  return INTEGER_FORMAT.format(value);
-}
-
-export function formatCount(count: number, singular: string, plural: string): string {
-  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
-}
 
 /** Formats `byteCount` in decimal units, with one decimal below 10. */
 export function formatBytes(byteCount: number): string {

@@ -1,3 +1,4 @@
+import { formatCount } from '@plotside/core';
 import { hash } from 'node:crypto';
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { minutes } from '@nestjs/throttler';
@@ -5,7 +6,6 @@ import { AdministratorsService } from '../../auth/administrators.service.ts';
 import { Database } from '../../database/database.ts';
 import { RateLimitStorage } from '../../rate-limit/rate-limit.storage.ts';
 import { FieldError } from '../http/forms.ts';
-import { formatCount } from '../ui/format.ts';
 
 const MAX_ATTEMPT_COUNT = 10;
 const ATTEMPT_WINDOW_MS = minutes(15);

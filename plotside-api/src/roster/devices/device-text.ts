@@ -1,5 +1,5 @@
-import type { DeviceSummary } from '@plotside/core';
-import { formatAge, formatCount, joinDetails } from '../ui/format.ts';
+import { formatCount, type DeviceSummary } from '@plotside/core';
+import { formatAge, joinDetails } from '../ui/format.ts';
 
 const PLATFORM_NAMES = new Map([
   ['android', 'Android'],

@@ -1,9 +1,9 @@
-import type { Trial } from '@plotside/core';
+import { formatCount, formatInteger, type Trial } from '@plotside/core';
 import { Sprout } from 'lucide';
 import type { VNode } from 'preact';
 import { createPath } from '../http/paths.ts';
 import { FactList, MessageCard, Panel } from '../ui/content.tsx';
-import { formatAge, formatCount, formatInteger, formatTime, joinDetails } from '../ui/format.ts';
+import { formatAge, formatTime, joinDetails } from '../ui/format.ts';
 import { PageLayout, SECTIONS } from '../ui/layout.tsx';
 import type { EntryTotal, TraitProgress } from './progress.service.ts';
 

@@ -1,6 +1,6 @@
+import { formatInteger } from '@plotside/core';
 import { ChevronRight, CircleCheck, TriangleAlert, type IconNode } from 'lucide';
 import type { ComponentChildren, VNode } from 'preact';
-import { formatInteger } from './format.ts';
 import { IconCircle, LineIcon } from './icons.tsx';
 
 type Tone = 'success' | 'warning';

@@ -9,9 +9,9 @@ import { useOpenTrial } from '../../hooks/useOpenTrial';
 import { useStickyTrait } from '../../hooks/useStickyTrait';
 import { useTraitProgress } from '../../hooks/useTraitProgress';
 import { openProgress } from '../../utils/progress-route';
-import { TraitPickerSheet } from '../capture/TraitPickerSheet';
 import { AppText } from '../ui/AppText';
 import { SurfaceCard } from '../ui/SurfaceCard';
+import { StickyTraitSheet } from './StickyTraitSheet';
 
 function ProgressButton({ trait }: { trait: Trait }): ReactElement | null {
   const { trial, plots } = useOpenTrial();
@@ -35,8 +35,7 @@ function ProgressButton({ trait }: { trait: Trait }): ReactElement | null {
 
 /** The current trait, which colours the plots, and how many plots have it recorded. */
 export function TraitBar(): ReactElement {
-  const { traits } = useOpenTrial();
-  const { trait, selectTrait } = useStickyTrait();
+  const { trait } = useStickyTrait();
   const [isPicking, setIsPicking] = useState(false);
 
   if (!trait) {
@@ -60,17 +59,7 @@ export function TraitBar(): ReactElement {
         <ChevronDown color={colors.ink.secondary} size={18} />
       </Pressable>
       <ProgressButton trait={trait} />
-      {isPicking && (
-        <TraitPickerSheet
-          traits={traits}
-          selectedTraitId={trait.id}
-          onSelect={({ id }) => {
-            selectTrait(id);
-            setIsPicking(false);
-          }}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      {isPicking && <StickyTraitSheet onClose={() => setIsPicking(false)} />}
     </SurfaceCard>
   );
 }

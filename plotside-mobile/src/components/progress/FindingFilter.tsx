@@ -1,8 +1,7 @@
-import type { FindingKind, TraitProgress } from '@plotside/core';
+import { formatInteger, type FindingKind, type TraitProgress } from '@plotside/core';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { progressStrings } from '../../constants/strings/progress';
-import { formatInteger } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 
 interface FindingFilterProps extends Pick<TraitProgress, 'findings'> {

@@ -21,7 +21,7 @@ import { useStickyTrait } from '../../hooks/useStickyTrait';
 import { useTraitObservations } from '../../hooks/useTraitProgress';
 import type { LiveObservations } from '../../services/entries/observation.service';
 import { navigateBack } from '../../utils/navigation';
-import { TraitPickerSheet } from '../capture/TraitPickerSheet';
+import { StickyTraitSheet } from '../map/StickyTraitSheet';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { MessageView } from '../ui/MessageView';
@@ -34,9 +34,7 @@ import { FindingFilter } from './FindingFilter';
 import { FindingRow } from './FindingRow';
 import { RoundRow } from './RoundRow';
 
-function ChangeTraitButton({ trait }: { trait: Trait }): ReactElement {
-  const { traits } = useOpenTrial();
-  const { selectTrait } = useStickyTrait();
+function ChangeTraitButton(): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -46,17 +44,7 @@ function ChangeTraitButton({ trait }: { trait: Trait }): ReactElement {
         label={progressStrings.changeTrait}
         onPress={() => setIsPicking(true)}
       />
-      {isPicking && (
-        <TraitPickerSheet
-          traits={traits}
-          selectedTraitId={trait.id}
-          onSelect={({ id }) => {
-            selectTrait(id);
-            setIsPicking(false);
-          }}
-          onClose={() => setIsPicking(false)}
-        />
-      )}
+      {isPicking && <StickyTraitSheet onClose={() => setIsPicking(false)} />}
     </>
   );
 }
@@ -102,7 +90,7 @@ function ProgressReport({
               </AppText>
               <AppText tone="secondary">{trait.name}</AppText>
             </View>
-            <ChangeTraitButton trait={trait} />
+            <ChangeTraitButton />
           </View>
           <ProgressMeter
             label={progressStrings.recorded}

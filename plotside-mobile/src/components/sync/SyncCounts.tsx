@@ -1,10 +1,10 @@
+import { formatInteger } from '@plotside/core';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { entryStrings } from '../../constants/strings/entries';
 import { syncStrings } from '../../constants/strings/sync';
 import { CONTROL_MAX_FONT_SCALE } from '../../constants/typography';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
-import { formatInteger } from '../../utils/format';
 import { AppText } from '../ui/AppText';
 import { ProgressMeter } from '../ui/ProgressMeter';
 import { SurfaceCard } from '../ui/SurfaceCard';

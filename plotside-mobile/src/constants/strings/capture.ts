@@ -1,5 +1,12 @@
-import type { EntryKind, Plot, SampleStatus, Trait, TraitType } from '@plotside/core';
-import { formatCount, formatInteger } from '../../utils/format';
+import {
+  formatCount,
+  formatInteger,
+  type EntryKind,
+  type Plot,
+  type SampleStatus,
+  type Trait,
+  type TraitType,
+} from '@plotside/core';
 
 type RangeBounds = Pick<Trait, 'expectedMin' | 'expectedMax'>;
 

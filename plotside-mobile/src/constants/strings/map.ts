@@ -1,5 +1,10 @@
-import type { EntryKind, NoProposalReason, TargetSource } from '@plotside/core';
-import { formatBytes, formatInteger } from '../../utils/format';
+import {
+  formatInteger,
+  type EntryKind,
+  type NoProposalReason,
+  type TargetSource,
+} from '@plotside/core';
+import { formatBytes } from '../../utils/format';
 import { commonStrings } from './common';
 import { entryStrings } from './entries';
 

@@ -1,5 +1,4 @@
-import type { EntryKind } from '@plotside/core';
-import { formatCount, formatInteger } from '../../utils/format';
+import { formatCount, formatInteger, type EntryKind } from '@plotside/core';
 
 export const plotStrings = {
   unknownPlotTitle: 'This plot isn’t in the trial',

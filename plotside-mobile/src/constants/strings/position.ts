@@ -1,11 +1,11 @@
 import {
+  formatInteger,
   getCompassPoint,
   MAX_OFFSET_DISAGREEMENT_M,
   type CompassPoint,
   type FixMode,
   type LocalPoint,
 } from '@plotside/core';
-import { formatInteger } from '../../utils/format';
 
 const DIRECTIONS: Record<CompassPoint, string> = {
   N: 'north',

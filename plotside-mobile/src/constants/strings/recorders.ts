@@ -1,4 +1,4 @@
-import { formatCount } from '../../utils/format';
+import { formatCount } from '@plotside/core';
 
 export const recorderStrings = {
   selectTitle: 'Who is recording?',

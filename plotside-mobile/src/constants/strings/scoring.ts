@@ -1,6 +1,12 @@
-import type { GridAxis, Reading, ScoringRefusal, ShiftDirection, Trait } from '@plotside/core';
+import {
+  formatCount,
+  type GridAxis,
+  type Reading,
+  type ScoringRefusal,
+  type ShiftDirection,
+  type Trait,
+} from '@plotside/core';
 import { formatTraitValue } from '../../utils/entry-text';
-import { formatCount } from '../../utils/format';
 import { abbreviateLabel } from '../../utils/label-text';
 import { entryStrings } from './entries';
 

@@ -1,5 +1,5 @@
-import type { SyncFailure } from '@plotside/core';
-import { formatBytes, formatDateTime, formatDuration, formatInteger } from '../../utils/format';
+import { formatInteger, type SyncFailure } from '@plotside/core';
+import { formatBytes, formatDateTime, formatDuration } from '../../utils/format';
 import { commonStrings } from './common';
 
 const { formatEntryCount } = commonStrings;

@@ -1,4 +1,4 @@
-import { formatInteger } from '../../utils/format';
+import { formatInteger } from '@plotside/core';
 
 export const trialStrings = {
   title: 'Trials',

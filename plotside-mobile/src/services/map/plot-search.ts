@@ -28,7 +28,7 @@ export function createPlotSearch(plots: readonly Plot[]): PlotSearch {
     return plots.filter((_plot, index) => isMatch(normalisedLabels[index]!));
   }
 
-  /** The matches of the strictest comparison that has any. */
+  /** The matches of the strictest comparison that finds one. */
   function findExactMatches(query: string): Plot[] {
     const code = query.trim();
     const matches = plots.filter((plot) => plot.label === code || hasBarcode(plot, code));
