@@ -19,12 +19,17 @@ import {
   type TrialSyncQuery,
 } from '@plotside/core';
 import type { AxiosRequestConfig } from 'axios';
+import memoizeOne from 'memoize-one';
 import { z } from 'zod';
 import { createHttpTransport, type ApiResult } from './http-transport';
 import type { AppContext } from './service-context';
 
 const DEVICE_TIMEOUT_MS = 10_000;
 const SYNC_TIMEOUT_MS = 30_000;
+
+// Without a JIT, a compiled schema parses a page several times faster. Each is compiled on first use.
+const getTrialPageSchema = memoizeOne(() => z.compile(trialSyncPageSchema));
+const getEntryPageSchema = memoizeOne(() => z.compile(entrySyncPageSchema));
 
 interface MediaFile {
   id: string;
@@ -110,9 +115,9 @@ export function createApiService(context: AppContext): ApiService {
         DEVICE_TIMEOUT_MS,
       ),
     fetchTrials: (token, params) =>
-      requestJson(token, { url: '/sync/trials', params }, trialSyncPageSchema),
+      requestJson(token, { url: '/sync/trials', params }, getTrialPageSchema()),
     fetchEntries: (token, params) =>
-      requestJson(token, { url: '/sync/entries', params }, entrySyncPageSchema),
+      requestJson(token, { url: '/sync/entries', params }, getEntryPageSchema()),
     uploadRevisions: (token, entries) => {
       if (entries.length === 1) {
         const schema = revisionIdentitySchema
