@@ -1,10 +1,4 @@
-import {
-  createLocalProjection,
-  getExteriorRing,
-  type Bbox,
-  type LonLat,
-  type Plot,
-} from '@plotside/core';
+import { createLocalProjection, getExteriorRing, type Bbox, type Plot } from '@plotside/core';
 import { useMemo, type PointerEvent, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import type { SimulatedPosition } from '../stand-ins/position/index.ts';
