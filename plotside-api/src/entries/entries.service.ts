@@ -7,7 +7,7 @@ import {
   type Revision,
   type SampleStatus,
 } from '@plotside/core';
-import { and, between, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.ts';
 import { getSingleRow } from '../database/query-helpers.ts';
 import { revisions, sampleStatuses, trials } from '../database/schema/index.ts';
@@ -22,7 +22,8 @@ export const IS_CURRENT_AND_UNDELETED = sql`${revisions.isCurrent} and not ${rev
 
 interface RevisionPage {
   entries: Revision[];
-  lastSequence: number | undefined;
+  /** The last sequence number that the page covers. */
+  endSequence: number;
   hasMore: boolean;
 }
 
@@ -32,39 +33,25 @@ export class EntriesService {
 
   /** Every device's revisions and the office's sample statuses, in commit order. */
   async listChanges(key: TrialKey, afterSequence: number): Promise<EntrySyncPage> {
-    // Every change up to a committed value of the counter is itself committed.
-    const { entrySequence } = await getTrialRow(this.database.orm, key);
-    if (afterSequence >= entrySequence) {
-      return { entries: [], sampleStatuses: [], cursor: String(afterSequence), hasMore: false };
-    }
-    const maxSequence = Math.min(entrySequence, afterSequence + MAX_PAGE_ROW_COUNT);
-    const page = await this.readPage(
-      key,
-      between(revisions.sequence, afterSequence + 1, maxSequence),
-    );
-    const endSequence = (page.hasMore && page.lastSequence) || maxSequence;
-    return {
-      entries: page.entries,
-      sampleStatuses: await this.listSampleStatuses(
-        key,
-        between(sampleStatuses.sequence, afterSequence + 1, endSequence),
-      ),
-      cursor: String(endSequence),
-      hasMore: endSequence < entrySequence,
-    };
+    const { endSequence, ...page } = await this.readPage(key, afterSequence);
+    const statuses =
+      endSequence > afterSequence
+        ? await this.listSampleStatuses(
+            key,
+            between(sampleStatuses.sequence, afterSequence + 1, endSequence),
+          )
+        : [];
+    return { ...page, sampleStatuses: statuses, cursor: String(endSequence) };
   }
 
   /** Current, undeleted revisions in commit order, with the office's sample status. */
   async listCurrentEntries(key: TrialKey, afterSequence: number): Promise<EntryPage> {
-    await getTrialRow(this.database.orm, key);
-    const {
-      entries,
-      lastSequence = afterSequence,
-      hasMore,
-    } = await this.readPage(
+    const { entries, endSequence, hasMore } = await this.readPage(
       key,
-      and(IS_CURRENT_AND_UNDELETED, gt(revisions.sequence, afterSequence)),
+      afterSequence,
+      IS_CURRENT_AND_UNDELETED,
     );
+    if (entries.length === 0 && hasMore) return this.listCurrentEntries(key, endSequence);
     const samples = new Map(entries.flatMap(({ id, sample }) => (sample ? [[id, sample]] : [])));
     const statuses = await this.listSampleStatuses(
       key,
@@ -74,7 +61,7 @@ export class EntriesService {
       const sample = samples.get(entryId);
       if (sample) sample.status = status;
     }
-    return { entries, cursor: String(lastSequence), hasMore };
+    return { entries, cursor: String(endSequence), hasMore };
   }
 
   /** All revisions of an entry. The last is current. */
@@ -119,23 +106,35 @@ export class EntriesService {
       .orderBy(sampleStatuses.sequence);
   }
 
-  private async readPage(key: TrialKey, condition: SQL | undefined): Promise<RevisionPage> {
+  /** Reads a bounded range of sequence numbers, so that a page costs the same in any trial. */
+  private async readPage(
+    key: TrialKey,
+    afterSequence: number,
+    isListed: SQL = sql`true`,
+  ): Promise<RevisionPage> {
+    // Every change up to a committed value of the counter is itself committed.
+    const { entrySequence } = await getTrialRow(this.database.orm, key);
+    if (afterSequence >= entrySequence)
+      return { entries: [], endSequence: afterSequence, hasMore: false };
+    const maxSequence = Math.min(entrySequence, afterSequence + MAX_PAGE_ROW_COUNT);
     const { sequence, contentBytes, content } = revisions;
     const precedingBytes = sql`sum(${contentBytes}) over (order by ${sequence}) - ${contentBytes}`;
+    const isWithinPage = sql<boolean>`${precedingBytes} < ${PAGE_BYTES}`;
     const rows = await this.database.orm
       .select({
         sequence,
-        content: sql<Revision | null>`case when ${precedingBytes} < ${PAGE_BYTES} then ${content} end`,
+        isWithinPage,
+        content: sql<Revision | null>`case when ${isWithinPage} and ${isListed} then ${content} end`,
       })
       .from(revisions)
-      .where(and(matchTrialRows(revisions, key), condition))
-      .orderBy(sequence)
-      .limit(MAX_PAGE_ROW_COUNT + 1);
-    const entries = rows.slice(0, MAX_PAGE_ROW_COUNT).flatMap((row) => row.content ?? []);
+      .where(and(matchTrialRows(revisions, key), between(sequence, afterSequence + 1, maxSequence)))
+      .orderBy(sequence);
+    const firstExcessRow = rows.find((row) => !row.isWithinPage);
+    const endSequence = firstExcessRow ? firstExcessRow.sequence - 1 : maxSequence;
     return {
-      entries,
-      lastSequence: rows[entries.length - 1]?.sequence,
-      hasMore: entries.length < rows.length,
+      entries: rows.flatMap((row) => row.content ?? []),
+      endSequence,
+      hasMore: endSequence < entrySequence,
     };
   }
 }
