@@ -18,6 +18,9 @@ import type { LocalQuery } from './query-client';
 import type { OrganisationContext, ReadonlyStore } from './service-context';
 import { ServiceError } from './service-error';
 
+/** Bounds the time and memory that `preloadTrials` takes. */
+const MAX_PRELOADED_PLOT_COUNT = 20_000;
+
 export interface OpenTrial {
   trial: Trial;
   /** Without archived plots. */
@@ -43,6 +46,8 @@ export interface TrialService {
   /** The result keeps its identity until the office changes the trial. */
   getTrialQuery(trialId: string): LocalQuery<OpenTrial>;
   openTrial(trialId: string): Promise<OpenTrial>;
+  /** Reads the first trials of the list one by one, so that they open without a wait. */
+  preloadTrials(signal: AbortSignal): Promise<void>;
   /** Includes archived traits. Returns undefined for an unknown trial. */
   getTraits(trialId: string): Trait[] | undefined;
   storeTrials(transaction: Transaction, page: TrialSyncPage): Promise<void>;
@@ -119,6 +124,15 @@ export async function createTrialService({
     store,
     getTrialQuery,
     openTrial: (trialId) => queryClient.query(getTrialQuery(trialId)),
+    preloadTrials: async (signal) => {
+      let plotCount = 0;
+      for (const { trial } of listTrials(store.getState().trials, new Map())) {
+        plotCount += trial.plotCount;
+        if (signal.aborted || plotCount > MAX_PRELOADED_PLOT_COUNT) return;
+        // A read that fails is repeated, and shown, when the trial is opened.
+        await queryClient.query(getTrialQuery(trial.id)).catch(() => undefined);
+      }
+    },
     getTraits: (trialId) => storedTrials.get(trialId)?.traits,
     storeTrials: async ({ executor, onCommit }, page) => {
       const changedTrials = page.trials.map((trial) => ({

@@ -212,3 +212,15 @@ test('free storage below 500 MB is reported after a photo, also offline', async 
   await clock.advanceTime(0);
   expect(phone.getStatus().isStorageLow).toBe(true);
 });
+
+test('a preloaded trial opens from memory, unless the preload was aborted', async () => {
+  const { phone } = await setUpPhone();
+  await phone.launchApp();
+  const { trials } = phone.organisation;
+  const getCachedTrial = () =>
+    phone.services.queryClient.getQueryData(trials.getTrialQuery(TRIAL_ID).queryKey);
+  await trials.preloadTrials(AbortSignal.abort());
+  expect(getCachedTrial()).toBeUndefined();
+  await trials.preloadTrials(new AbortController().signal);
+  expect(getCachedTrial()).toBe(await trials.openTrial(TRIAL_ID));
+});

@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
 import Settings from 'lucide-react-native/icons/settings';
 import Sprout from 'lucide-react-native/icons/sprout';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { settingsStrings } from '../../constants/strings/settings';
 import { trialStrings } from '../../constants/strings/trials';
@@ -18,8 +18,16 @@ import { ContinueCard } from './ContinueCard';
 import { TrialRow } from './TrialRow';
 
 export function TrialListScreen(): ReactElement {
-  const trials = useStore(useOrganisation().trials.store, (state) => state.trials);
+  const { store, preloadTrials } = useOrganisation().trials;
+  const trials = useStore(store, (state) => state.trials);
   const unsentCountByTrial = useSyncStatus((status) => status.unsentCountByTrial);
+  useFocusEffect(
+    useCallback(() => {
+      const controller = new AbortController();
+      void preloadTrials(controller.signal);
+      return () => controller.abort();
+    }, [preloadTrials]),
+  );
   return (
     <ScreenLayout
       title={trialStrings.title}
