@@ -69,11 +69,13 @@ test('walking into 102 while capture is open still saves on 101, and the save su
   await expect(phone.screen.getByText(/±0\.40 m/)).toBeAttached();
   await capture.expectPlot('101');
   await capture.pressKeys('77');
-  await phone.page.evaluate(() =>
+  await phone.page.evaluate(() => {
+    // Going back to the map would cancel the page load that stands for the kill.
+    history.go = () => undefined;
     globalThis.standInStores.phone.subscribe(
       ({ playedHaptics }) => playedHaptics.includes('success') && location.assign('/'),
-    ),
-  );
+    );
+  });
   await capture.saveButton.click();
 
   await phone.expectText('Who is recording?');

@@ -18,6 +18,10 @@ function findOverflowingTexts() {
     .map((element) => element.textContent);
 }
 
+function areMapsDrawn() {
+  return [...document.querySelectorAll('.maplibregl-map')].every(({ map }) => map.loaded());
+}
+
 /**
  * Asserts that no text overflows at either phone size and that axe has no serious finding.
  * If `SCREENSHOT_DIR` is set, saves `<name>-<width>.png` there.
@@ -31,6 +35,7 @@ export async function checkScreen(page, name) {
     await expect.poll(() => page.evaluate(findOverflowingTexts), name).toEqual([]);
     const { SCREENSHOT_DIR } = process.env;
     if (SCREENSHOT_DIR) {
+      await page.waitForFunction(areMapsDrawn);
       await page.screenshot({ path: path.join(SCREENSHOT_DIR, `${name}-${viewport.width}.png`) });
     }
   }
