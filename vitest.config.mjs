@@ -1,6 +1,9 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 const DATABASE_TIMEOUT_MS = 120_000;
+/** A worker runs up to two API processes, and PostgreSQL allows 100 connections by default. */
+const MAX_WORKER_COUNT = 3;
 
 /** The `source` condition resolves `@plotside/core` to its TypeScript source. */
 function defineTestProject(name, include, options = {}) {
@@ -18,6 +21,7 @@ const databaseOptions = {
 
 export default defineConfig({
   test: {
+    maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
     projects: [
       defineTestProject('core', 'plotside-core/src/**/*.test.ts'),
       defineTestProject('api', 'plotside-api/src/**/*.test.ts', databaseOptions),
