@@ -29,7 +29,7 @@ const nativeModule = (NativeModules.BlePlx = {
 });
 const { createNativeBluetooth } = jest.requireActual('../bluetooth');
 
-afterEach(() => {
+beforeEach(() => {
   Platform.OS = 'ios';
 });
 
