@@ -1,10 +1,9 @@
 import '@expo/metro-runtime';
 import { createApp } from '@plotside/mobile/src/create-app';
-import axios from 'axios';
 import { registerRootComponent } from 'expo';
 import { createBrowserAdapters, type StandInStores } from './browser-adapters.ts';
+import { fetchDevState } from './panel/backend-watcher.ts';
 import { renderControlPanel } from './panel/ControlPanel.tsx';
-import type { DevState } from './server/dev-state.ts';
 import { preparePhoneStorage } from './stand-ins/storage.ts';
 
 declare global {
@@ -15,9 +14,7 @@ declare global {
 
 async function startBrowserPhone(): Promise<void> {
   const backendUrl = globalThis.devOptions?.backendUrl ?? process.env.EXPO_PUBLIC_BACKEND_URL!;
-  const devState = globalThis.devOptions?.isPanelHidden
-    ? null
-    : (await axios.get<DevState>(`${backendUrl}/dev/state`)).data;
+  const devState = globalThis.devOptions?.isPanelHidden ? null : await fetchDevState(backendUrl);
   if (devState) await preparePhoneStorage(devState.instanceId);
 
   const { adapters, stores } = createBrowserAdapters(backendUrl);

@@ -7,6 +7,7 @@ import type { StandInStores } from '../browser-adapters.ts';
 import type { DevState } from '../server/dev-state.ts';
 import { createAdminClient } from '../support/admin-client.ts';
 import { AdministratorControls } from './AdministratorControls.tsx';
+import { watchBackendInstance } from './backend-watcher.ts';
 import { CaptureControls } from './CaptureControls.tsx';
 import { observeEnrolment } from './enrolment-observer.ts';
 import { NetworkControls } from './NetworkControls.tsx';
@@ -31,6 +32,7 @@ export function renderControlPanel({
 }: ControlPanelOptions): void {
   const admin = createAdminClient({ baseUrl: backendUrl, apiKey: devState.apiKey });
   const enrolment = observeEnrolment(phoneHttp);
+  watchBackendInstance(backendUrl, devState.instanceId);
   createRoot(document.getElementById('panel')!).render(
     <QueryClientProvider client={new QueryClient()}>
       <div
